@@ -1,0 +1,40 @@
+import { dayOfDate } from '../days';
+import type { Goal } from '../records/types';
+import type { Segment } from '../weight/chart';
+import { indexAtTime, sinceDay, type History, type WeighIn } from '../weight/history';
+import { displayed, type Unit } from '../weight/units';
+
+export type GoalKind = 'lose' | 'gain' | 'hold';
+
+type Ends = Pick<Goal, 'startKg' | 'targetKg'>;
+
+/** −1 to lose, 1 to gain and 0 to hold. Multiplying a change by it gives the progress made. */
+export function directionOf({ startKg, targetKg }: Ends): number {
+  return Math.sign(targetKg - startKg);
+}
+
+export function kindOf(goal: Ends): GoalKind {
+  const direction = directionOf(goal);
+  return direction < 0 ? 'lose' : direction > 0 ? 'gain' : 'hold';
+}
+
+/** The straight line from the start to the target. */
+export function plannedLine(goal: Goal): Segment {
+  return {
+    from: { day: dayOfDate(goal.startDate), kg: goal.startKg },
+    to: { day: dayOfDate(goal.targetDate), kg: goal.targetKg },
+  };
+}
+
+export function sinceStart(goal: Goal, history: History): History {
+  return goal.startedAt
+    ? history.slice(indexAtTime(history, Date.parse(goal.startedAt)))
+    : sinceDay(history, dayOfDate(goal.startDate));
+}
+
+/** A test of whether a weight is at or past `markKg`, judged on the figures as displayed. */
+export function reaches(goal: Ends, markKg: number, unit: Unit): (weighIn: WeighIn) => boolean {
+  const direction = directionOf(goal);
+  const mark = displayed(markKg, unit);
+  return ({ kg }) => direction !== 0 && (displayed(kg, unit) - mark) * direction >= 0;
+}

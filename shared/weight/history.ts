@@ -1,0 +1,88 @@
+import { dayAt, type Day } from '../days';
+import type { WeightEntry } from '../records/types';
+
+/** What the arithmetic needs of a weight entry. */
+export interface WeighIn {
+  id: string;
+  time: number;
+  /** The local day on which it was taken, wherever it is viewed. */
+  day: Day;
+  kg: number;
+}
+
+/** Every weigh-in, oldest first. */
+export type History = readonly WeighIn[];
+
+export interface DailyPoint {
+  day: Day;
+  kg: number;
+}
+
+export function weighInOf(
+  id: string,
+  entry: Pick<WeightEntry, 'takenAt' | 'utcOffsetMin' | 'weightKg'>,
+): WeighIn {
+  const time = Date.parse(entry.takenAt);
+  return { id, time, day: dayAt(time, entry.utcOffsetMin), kg: entry.weightKg };
+}
+
+/** The position of the first weigh-in taken at or after `time`. */
+export function indexAtTime(history: History, time: number): number {
+  let low = 0;
+  let high = history.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if ((history[middle]?.time ?? Infinity) < time) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+export function withoutWeighIn(history: History, id: string): History {
+  return history.filter((weighIn) => weighIn.id !== id);
+}
+
+/** Adds a weigh-in that the history does not hold yet. */
+export function withWeighIn(history: History, weighIn: WeighIn): History {
+  const next = history.slice();
+  next.splice(indexAtTime(history, weighIn.time), 0, weighIn);
+  return next;
+}
+
+/** `time`, or the next free millisecond, so that of two entries at one time the later one is last. */
+export function freeTime(history: History, time: number): number {
+  let free = time;
+  for (let index = indexAtTime(history, time); history[index]?.time === free; index++) free++;
+  return free;
+}
+
+export function sinceDay(history: History, firstDay: Day): History {
+  // Travel can put neighbouring days out of order, but never by more than two days.
+  let start = history.length;
+  while ((history[start - 1]?.day ?? -Infinity) >= firstDay - 2) start--;
+  return history.slice(start).filter((weighIn) => weighIn.day >= firstDay);
+}
+
+/** The last weigh-in of each day, in day order. */
+export function dailyPoints(history: History): DailyPoint[] {
+  const lastOfDay = new Map<Day, DailyPoint>();
+  for (const weighIn of history) lastOfDay.set(weighIn.day, weighIn);
+  return [...lastOfDay.values()].sort((a, b) => a.day - b.day);
+}
+
+// In real histories, 99% of day-to-day changes are under 2.8 kg.
+const PLAUSIBLE_JUMP_KG = 3;
+const PLAUSIBLE_DRIFT_KG_PER_DAY = 0.2;
+
+/** The nearest weigh-in, if the candidate is so far from it that it may be a typo. */
+export function implausibleBeside(history: History, candidate: WeighIn): WeighIn | null {
+  const index = indexAtTime(history, candidate.time);
+  const gap = (other: WeighIn): number => Math.abs(other.time - candidate.time);
+  const [nearest] = history
+    .slice(Math.max(0, index - 1), index + 1)
+    .sort((a, b) => gap(a) - gap(b));
+  if (!nearest) return null;
+  const allowed =
+    PLAUSIBLE_JUMP_KG + PLAUSIBLE_DRIFT_KG_PER_DAY * Math.abs(candidate.day - nearest.day);
+  return Math.abs(candidate.kg - nearest.kg) > allowed + 1e-9 ? nearest : null;
+}
