@@ -1,7 +1,7 @@
-import { dayOfDate } from '../days';
+import { dateOfDay, dayOfDate, localDayAt } from '../days';
 import type { Goal } from '../records/types';
 import type { Segment } from '../weight/chart';
-import { indexAtTime, sinceDay, type History, type WeighIn } from '../weight/history';
+import { freeTime, indexAtTime, sinceDay, type History, type WeighIn } from '../weight/history';
 import { displayed, type Unit } from '../weight/units';
 
 export type GoalKind = 'lose' | 'gain' | 'hold';
@@ -16,6 +16,16 @@ export function directionOf({ startKg, targetKg }: Ends): number {
 export function kindOf(goal: Ends): GoalKind {
   const direction = directionOf(goal);
   return direction < 0 ? 'lose' : direction > 0 ? 'gain' : 'hold';
+}
+
+/** The fields of a goal that begins now, after every weigh-in so far. */
+export function startOfGoal(
+  startKg: number,
+  history: History,
+  now: number,
+): Pick<Goal, 'startKg' | 'startDate' | 'startedAt' | 'achievedAt'> {
+  const startedAt = new Date(freeTime(history, now)).toISOString();
+  return { startKg, startDate: dateOfDay(localDayAt(now)), startedAt, achievedAt: null };
 }
 
 /** The straight line from the start to the target. */

@@ -1,0 +1,48 @@
+import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Feather.json';
+import type { ReactElement } from 'react';
+import { Text, View } from 'react-native';
+
+import { fonts, radius, size as sizes, type ColorName } from '@/constants/theme';
+import { paletteStyles, usePalette } from '@/hooks/usePalette';
+
+export type IconName = keyof typeof glyphs;
+
+interface Props {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** A Feather icon. It is decoration: the control or text beside it carries the meaning. */
+export function Icon({ name, size = 20, color = 'accent' }: Props): ReactElement {
+  const palette = usePalette();
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      selectable={false}
+      style={{ fontFamily: fonts.icons, fontSize: size, lineHeight: size, color: palette[color] }}
+    >
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
+  );
+}
+
+export function IconTile({ name, size = sizes.tile, color = 'accent' }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.tile, color === 'error' && styles.danger, { width: size, height: size }]}>
+      <Icon name={name} size={size / 2} color={color} />
+    </View>
+  );
+}
+
+const useStyles = paletteStyles((palette) => ({
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    backgroundColor: palette.accentTint,
+  },
+  danger: { backgroundColor: palette.errorTint },
+}));

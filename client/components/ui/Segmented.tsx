@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { radius, size, space } from '@/constants/theme';
+import { paletteStyles } from '@/hooks/usePalette';
+import { haptics } from '@/lib/device/haptics';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props<Value> {
+  label: string;
+  options: readonly { value: Value; label: string; hint?: string }[];
+  value: Value | null;
+  onChange(value: Value): void;
+}
+
+/** One choice out of a few, side by side. */
+export function Segmented<Value>({ label, options, value, onChange }: Props<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => {
+              haptics.select();
+              onChange(option.value);
+            }}
+            style={[styles.option, chosen && styles.chosen]}
+          >
+            <Text variant="label" color={chosen ? 'accentText' : 'text'} centered>
+              {option.label}
+            </Text>
+            {option.hint && (
+              <Text variant="caption" color="muted" centered>
+                {option.hint}
+              </Text>
+            )}
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = paletteStyles((palette) => ({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  option: {
+    flexGrow: 1,
+    minWidth: size.touch,
+    minHeight: size.touch,
+    justifyContent: 'center',
+    padding: space.xs,
+    borderWidth: 1,
+    borderRadius: radius.control,
+    borderColor: palette.border,
+    backgroundColor: palette.card,
+  },
+  chosen: {
+    borderColor: palette.accent,
+    backgroundColor: palette.accentTint,
+    boxShadow: `inset 0 0 0 1px ${palette.accent}`,
+  },
+}));

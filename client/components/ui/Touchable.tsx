@@ -1,0 +1,51 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import {
+  Animated,
+  Platform,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type Role,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { useReducedMotion } from '@/hooks/useReducedMotion';
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
+interface Props extends Omit<PressableProps, 'style' | 'children' | 'role'> {
+  role: Role;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The base of every control: it must have a role, and it shows that it was pressed. */
+export function Touchable({ style, disabled, ...rest }: Props): ReactElement {
+  const [press] = useState(() => new Animated.Value(0));
+  const reducedMotion = useReducedMotion();
+  const springTo = (toValue: number): void =>
+    Animated.spring(press, {
+      toValue,
+      speed: 40,
+      bounciness: 0,
+      useNativeDriver: Platform.OS !== 'web',
+    }).start();
+  const pressedTo = (value: number): Animated.AnimatedInterpolation<number> =>
+    press.interpolate({ inputRange: [0, 1], outputRange: [1, value] });
+  const feedback = reducedMotion
+    ? { opacity: pressedTo(0.7) }
+    : { transform: [{ scale: pressedTo(0.97) }] };
+
+  return (
+    <AnimatedPressable
+      {...rest}
+      disabled={disabled}
+      onPressIn={() => springTo(1)}
+      onPressOut={() => springTo(0)}
+      style={[style, disabled ? styles.disabled : feedback]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ disabled: { opacity: 0.45 } });

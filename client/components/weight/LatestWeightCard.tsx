@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { useHistory, useUnit } from '@/hooks/useStore';
+import { useToday } from '@/hooks/useToday';
+import { formatChange, formatDay, formatNearDay, formatWeight } from '@/lib/format';
+import { t } from '@/lib/i18n';
+import { dailyPoints, sinceDay, type WeighIn } from '@shared/weight/history';
+import { displayedChange } from '@shared/weight/units';
+
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Row, Stack } from '../ui/layout';
+import { Text } from '../ui/Text';
+import { MiniTrend } from './MiniTrend';
+
+const TREND_DAYS = 30;
+
+export function LatestWeightCard({ latest }: { latest: WeighIn }): ReactElement {
+  const navigation = useNavigation();
+  const unit = useUnit();
+  const today = useToday();
+  const points = dailyPoints(sinceDay(useHistory(), latest.day - TREND_DAYS));
+  const first = points.length > 1 ? points[0] : undefined;
+  return (
+    <Card onPress={() => navigation.navigate('Tabs', { screen: 'Progress' })}>
+      <Stack>
+        <Row spread>
+          <Text variant="section" color="muted">
+            {t('home.latest', { day: formatNearDay(latest.day, today) })}
+          </Text>
+          <Icon name="chevron-right" color="muted" />
+        </Row>
+        <Row spread wrap>
+          <Text variant="title">{formatWeight(latest.kg, unit)}</Text>
+          {first && (
+            <Text variant="small" color="muted">
+              {t('home.changeSince', {
+                change: formatChange(displayedChange(first.kg, latest.kg, unit), unit),
+                day: formatDay(first.day),
+              })}
+            </Text>
+          )}
+        </Row>
+      </Stack>
+      {first && <MiniTrend points={points} label={t('home.trend')} />}
+    </Card>
+  );
+}

@@ -1,0 +1,33 @@
+import { StorageError } from './storageError';
+import { inTransaction, type Sql } from './sql';
+
+/** Step N takes the database from version N − 1 to N. Add steps; never edit a released one. */
+export const MIGRATIONS: readonly string[] = [
+  `
+  CREATE TABLE records (
+    type TEXT NOT NULL,
+    id TEXT NOT NULL,
+    updatedAt TEXT NOT NULL,
+    deleted INTEGER NOT NULL,
+    syncState TEXT NOT NULL CHECK (syncState IN ('local', 'pending', 'synced')),
+    data TEXT CHECK ((data IS NULL) = deleted),
+    photoFile TEXT,
+    PRIMARY KEY (type, id)
+  );
+  CREATE INDEX weigh_ins ON records (
+    data ->> 'takenAt', id, data ->> 'utcOffsetMin', data ->> 'weightKg'
+  ) WHERE type = 'weightEntry' AND deleted = 0;
+  CREATE INDEX photo_files ON records (photoFile) WHERE photoFile IS NOT NULL;
+  `,
+];
+
+export async function migrate(sql: Sql): Promise<void> {
+  const [row] = await sql.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
+  const version = row?.user_version ?? 0;
+  if (version > MIGRATIONS.length) throw new StorageError('newerVersion');
+  for (const [offset, step] of MIGRATIONS.slice(version).entries()) {
+    await inTransaction(sql, () =>
+      sql.execAsync(`${step}; PRAGMA user_version = ${version + offset + 1}`),
+    );
+  }
+}

@@ -1,0 +1,51 @@
+import type { DataOf, RecordType, Saved } from '@shared/records/types';
+
+import type { Sql } from './sql';
+
+/** A new version of a record. Null data deletes it, leaving a tombstone. */
+export type Change = {
+  [Type in RecordType]: {
+    type: Type;
+    id: string;
+    updatedAt: string;
+    data: DataOf<Type> | null;
+    /** The name of a weight entry's photo on this device. */
+    photoFile?: string | null;
+  };
+}[RecordType];
+
+export interface RecordRow {
+  id: string;
+  updatedAt: string;
+  data: string;
+}
+
+export function savedOf<Data>({ id, updatedAt, data }: RecordRow): Saved<Data> {
+  return { id, updatedAt, data: JSON.parse(data) as Data };
+}
+
+/** One statement, so the changes land together or not at all. */
+export async function writeChanges(sql: Sql, changes: readonly Change[]): Promise<void> {
+  await sql.runAsync(
+    `INSERT INTO records (type, id, updatedAt, deleted, syncState, data, photoFile)
+     SELECT value ->> 'type', value ->> 'id', value ->> 'updatedAt', value ->> 'data' IS NULL,
+            'local', value ->> 'data', value ->> 'photoFile'
+     FROM json_each(?) WHERE true
+     ON CONFLICT (type, id) DO UPDATE SET
+       updatedAt = excluded.updatedAt, deleted = excluded.deleted, syncState = excluded.syncState,
+       data = excluded.data, photoFile = excluded.photoFile`,
+    [JSON.stringify(changes)],
+  );
+}
+
+/** Every record of a type, the one changed last at the end. */
+export async function readAll<Type extends RecordType>(
+  sql: Sql,
+  type: Type,
+): Promise<Saved<DataOf<Type>>[]> {
+  const rows = await sql.getAllAsync<RecordRow>(
+    'SELECT id, updatedAt, data FROM records WHERE type = ? AND deleted = 0 ORDER BY updatedAt, id',
+    [type],
+  );
+  return rows.map((row) => savedOf(row));
+}

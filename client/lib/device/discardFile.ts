@@ -1,0 +1,8 @@
+import { File, Paths } from 'expo-file-system';
+
+/** Deletes a working copy that a picker or an export left in the app's cache. */
+export function discardFile(uri: string): void {
+  if (!uri.startsWith(Paths.cache.uri)) return;
+  const file = new File(uri);
+  if (file.exists) file.delete();
+}

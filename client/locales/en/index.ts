@@ -1,0 +1,6 @@
+import common from './common.json';
+import goals from './goals.json';
+import profile from './profile.json';
+import weight from './weight.json';
+
+export const en = { ...common, ...profile, ...weight, ...goals };

@@ -1,0 +1,55 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { useAppSelector } from '@/hooks/useStore';
+import { CelebrationScreen } from '@/screens/goals/CelebrationScreen';
+import { GoalDetailScreen } from '@/screens/goals/GoalDetailScreen';
+import { GoalEditorScreen } from '@/screens/goals/GoalEditorScreen';
+import { GoalsScreen } from '@/screens/goals/GoalsScreen';
+import { AboutYouScreen } from '@/screens/onboarding/AboutYouScreen';
+import { AcceptDisclaimerScreen } from '@/screens/onboarding/AcceptDisclaimerScreen';
+import { DisclaimerTextScreen } from '@/screens/settings/DisclaimerTextScreen';
+import { EditProfileScreen } from '@/screens/settings/EditProfileScreen';
+import { LogWeightScreen } from '@/screens/weight/LogWeightScreen';
+
+import { CelebrationTrigger } from './CelebrationTrigger';
+import type { StackRoutes } from './routes';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+// Metro inlines imports, so `getComponent` loads a screen's code only when it is first opened.
+export function Screens(): ReactElement {
+  const onboarded = useAppSelector((state) => state.records.profile !== null);
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      layout={({ children, state }) => (
+        <>
+          {children}
+          <CelebrationTrigger topRoute={state.routes.at(-1)?.name} />
+        </>
+      )}
+    >
+      {onboarded ? (
+        <>
+          <Stack.Screen name="Tabs" getComponent={() => Tabs} />
+          <Stack.Screen name="Goals" getComponent={() => GoalsScreen} />
+          <Stack.Screen name="GoalDetail" getComponent={() => GoalDetailScreen} />
+          <Stack.Screen name="DisclaimerText" getComponent={() => DisclaimerTextScreen} />
+          <Stack.Group screenOptions={{ presentation: 'modal' }}>
+            <Stack.Screen name="LogWeight" getComponent={() => LogWeightScreen} />
+            <Stack.Screen name="GoalEditor" getComponent={() => GoalEditorScreen} />
+            <Stack.Screen name="Celebration" getComponent={() => CelebrationScreen} />
+            <Stack.Screen name="EditProfile" getComponent={() => EditProfileScreen} />
+          </Stack.Group>
+        </>
+      ) : (
+        <>
+          <Stack.Screen name="Disclaimer" getComponent={() => AcceptDisclaimerScreen} />
+          <Stack.Screen name="AboutYou" getComponent={() => AboutYouScreen} />
+        </>
+      )}
+    </Stack.Navigator>
+  );
+}

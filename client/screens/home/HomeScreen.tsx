@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { ActiveGoalCard } from '@/components/goals/ActiveGoalCard';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { LatestWeightCard } from '@/components/weight/LatestWeightCard';
+import { useActiveGoal } from '@/hooks/useGoals';
+import { useHistory } from '@/hooks/useStore';
+import { t } from '@/lib/i18n';
+
+export function HomeScreen(): ReactElement {
+  const navigation = useNavigation();
+  const goal = useActiveGoal();
+  const latest = useHistory().at(-1);
+  return (
+    <Screen
+      kind="tab"
+      title={t('tabs.Home')}
+      headerAction={
+        <Button
+          kind="plain"
+          compact
+          icon="flag"
+          label={t('goals.title')}
+          onPress={() => navigation.navigate('Goals')}
+        />
+      }
+      footer={
+        <Button
+          icon="plus"
+          label={t('entry.log')}
+          onPress={() => navigation.navigate('LogWeight')}
+        />
+      }
+    >
+      {goal && <ActiveGoalCard goal={goal} />}
+      {latest ? (
+        <LatestWeightCard latest={latest} />
+      ) : (
+        <EmptyState art="scale" title={t('home.emptyTitle')} message={t('home.emptyMessage')} />
+      )}
+      {!goal && (
+        <Card>
+          <Text color="muted">{t('home.goalInvitation')}</Text>
+          <Button
+            kind="outlined"
+            compact
+            label={t('goals.set')}
+            onPress={() => navigation.navigate('GoalEditor')}
+          />
+        </Card>
+      )}
+    </Screen>
+  );
+}

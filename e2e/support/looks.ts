@@ -1,0 +1,36 @@
+import AxeBuilder from '@axe-core/playwright';
+
+import { expect, test } from './app';
+
+/**
+ * Runs a walk through some screens at both widths, light and dark. At each stop, axe must find
+ * nothing serious and no text may run off the side. SCREENSHOTS=folder keeps a picture of each.
+ */
+export function inEveryLook(title, walk) {
+  for (const [width, height] of [[390, 844], [320, 640]]) {
+    for (const colorScheme of ['light', 'dark']) {
+      test(`${title}, ${width} wide, ${colorScheme}`, async ({ app, page, server }) => {
+        test.slow();
+        await page.setViewportSize({ width, height });
+        await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
+        async function stop(name) {
+          await expect(page.getByRole('status')).toBeEmpty();
+          if (process.env.SCREENSHOTS) {
+            await page.screenshot({ path: `${process.env.SCREENSHOTS}/${width}-${colorScheme}/${name}.png` });
+          }
+          const { violations } = await new AxeBuilder({ page }).analyze();
+          const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
+          expect.soft(serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`)), name).toEqual([]);
+          const clipped = await page.evaluate(() =>
+            [...document.querySelectorAll('[dir="auto"], input')]
+              .filter((element) => !element.closest('[aria-hidden="true"]'))
+              .filter((element) => element.getBoundingClientRect().right > innerWidth + 1)
+              .map((element) => element.textContent),
+          );
+          expect.soft(clipped, name).toEqual([]);
+        }
+        await walk({ app, page, server, stop });
+      });
+    }
+  }
+}
