@@ -2,6 +2,9 @@ import { defineConfig } from '@playwright/test';
 
 import { launchOptions, PHONE } from './e2e/support/browser';
 
+// The browser inherits this, which leaves tests free to set a zone of their own.
+process.env.TZ = 'UTC';
+
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
@@ -9,5 +12,5 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
-  use: { launchOptions, viewport: PHONE, locale: 'en-GB', timezoneId: 'UTC', actionTimeout: 20_000 },
+  use: { launchOptions, viewport: PHONE, locale: 'en-GB', actionTimeout: 20_000 },
 });

@@ -32,7 +32,10 @@ inEveryLook('a new user’s screens', async ({ app, page, server, stop }) => {
 
 inEveryLook('a regular’s screens', async ({ app, page, stop }) => {
   await app.seed({
-    entries: [...drifting(100, 100, 86.5, 80.1).slice(0, -1), [0, 80, 'After a long run by the river']],
+    entries: [
+      ...drifting(100, 100, 86.5, 80.1).slice(0, -1),
+      [0, 80, 'After a long run by the river'],
+    ],
     goals: [
       { startKg: 83.6, targetKg: 76, start: -56, due: 70 },
       { startKg: 83.6, targetKg: 72, start: -56, due: 200, active: false },

@@ -12,7 +12,11 @@ export function drive(page, url) {
     button: (name) => page.getByRole('button', { name, exact: typeof name === 'string' }),
     field: (name) => page.getByLabel(name, { exact: true }).filter({ visible: true }),
     // Tabs that are not in front stay in the page, hidden from assistive technology.
-    text: (text) => page.getByText(text).and(page.locator(':not([aria-hidden="true"] *)')).filter({ visible: true }),
+    text: (text) =>
+      page
+        .getByText(text)
+        .and(page.locator(':not([aria-hidden="true"] *)'))
+        .filter({ visible: true }),
     tap: (name) => app.button(name).click(),
     tab: (name) => page.getByRole('tab', { name }).click(),
     choose: (name) => page.getByRole('radio', { name, exact: typeof name === 'string' }).click(),
@@ -42,6 +46,11 @@ export function drive(page, url) {
       await app.tap('Log weight');
       await app.fill({ Weight: weight, ...fields });
       await app.save();
+    },
+    async attach(file) {
+      const chooser = page.waitForEvent('filechooser');
+      await app.tap('Library');
+      await (await chooser).setFiles(file);
     },
     async setGoal(target, date) {
       await app.tap('Set a goal');

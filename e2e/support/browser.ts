@@ -3,9 +3,11 @@ import { delimiter, join } from 'node:path';
 
 import type { LaunchOptions } from '@playwright/test';
 
-const installed = (process.env.PATH ?? '')
+const installed = String(process.env.PATH)
   .split(delimiter)
-  .flatMap((folder) => ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name)))
+  .flatMap((folder) =>
+    ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name)),
+  )
   .find((path) => existsSync(path));
 
 /** CHROMIUM_PATH, or a Chromium on PATH, or else Playwright's own download. */

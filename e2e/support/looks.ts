@@ -7,7 +7,10 @@ import { expect, test } from './app';
  * nothing serious and no text may run off the side. SCREENSHOTS=folder keeps a picture of each.
  */
 export function inEveryLook(title, walk) {
-  for (const [width, height] of [[390, 844], [320, 640]]) {
+  for (const [width, height] of [
+    [390, 844],
+    [320, 640],
+  ]) {
     for (const colorScheme of ['light', 'dark']) {
       test(`${title}, ${width} wide, ${colorScheme}`, async ({ app, page, server }) => {
         test.slow();
@@ -16,11 +19,22 @@ export function inEveryLook(title, walk) {
         async function stop(name) {
           await expect(page.getByRole('status')).toBeEmpty();
           if (process.env.SCREENSHOTS) {
-            await page.screenshot({ path: `${process.env.SCREENSHOTS}/${width}-${colorScheme}/${name}.png` });
+            await page.screenshot({
+              path: `${process.env.SCREENSHOTS}/${width}-${colorScheme}/${name}.png`,
+            });
           }
           const { violations } = await new AxeBuilder({ page }).analyze();
-          const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
-          expect.soft(serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`)), name).toEqual([]);
+          const serious = violations.filter(({ impact }) =>
+            ['serious', 'critical'].includes(impact),
+          );
+          expect
+            .soft(
+              serious.flatMap(({ id, nodes }) =>
+                nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
+              ),
+              name,
+            )
+            .toEqual([]);
           const clipped = await page.evaluate(() =>
             [...document.querySelectorAll('[dir="auto"], input')]
               .filter((element) => !element.closest('[aria-hidden="true"]'))

@@ -26,11 +26,19 @@ export function seedRecords({ now, profile, entries = [], goals = [] }: Seed): C
     { type: 'profile', ...stamp(), data: { ...person, disclaimerAcceptedAt: at(0) } },
     ...entries.map(([days, weightKg, note = null]): Change => {
       const times = { takenAt: at(days), createdAt: at(days), utcOffsetMin: 0 };
-      return { type: 'weightEntry', ...stamp(), data: { ...times, weightKg, note, photoRemoteKey: null } };
+      return {
+        type: 'weightEntry',
+        ...stamp(),
+        data: { ...times, weightKg, note, photoRemoteKey: null },
+      };
     }),
     ...goals.map(({ start, due, ...goal }): Change => {
       const dates = { startDate: date(start), targetDate: date(due) };
-      return { type: 'goal', ...stamp(), data: { active: true, achievedAt: null, ...dates, ...goal } };
+      return {
+        type: 'goal',
+        ...stamp(),
+        data: { active: true, achievedAt: null, ...dates, ...goal },
+      };
     }),
   ];
 }
@@ -65,10 +73,16 @@ export async function openSeeded(page: Page, url: string, seed: Seed): Promise<v
 }
 
 /** Weigh-ins that drift from one weight to another, with a day-to-day wobble. */
-export function drifting(count: number, days: number, fromKg: number, toKg: number): [number, number][] {
+export function drifting(
+  count: number,
+  days: number,
+  fromKg: number,
+  toKg: number,
+): [number, number][] {
   return Array.from({ length: count }, (_, index) => {
     const share = index / (count - 1);
-    const kg = fromKg + (toKg - fromKg) * share + 0.35 * Math.sin(index * 2.1) * Math.cos(index * 0.7);
+    const kg =
+      fromKg + (toKg - fromKg) * share + 0.35 * Math.sin(index * 2.1) * Math.cos(index * 0.7);
     return [(share - 1) * days, Math.round(kg * 10) / 10];
   });
 }

@@ -29,6 +29,8 @@ export function Touchable({ style, disabled, ...rest }: Props): ReactElement {
       toValue,
       speed: 40,
       bounciness: 0,
+      // Otherwise lists would wait for the spring before drawing more rows.
+      isInteraction: false,
       useNativeDriver: Platform.OS !== 'web',
     }).start();
   const pressedTo = (value: number): Animated.AnimatedInterpolation<number> =>

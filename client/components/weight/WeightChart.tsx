@@ -22,7 +22,7 @@ const HEIGHT = 220;
 const AXIS_FONT = Platform.select({ web: 'system-ui, sans-serif', ios: 'System' });
 
 function seriesFor(palette: Palette, dotRadius: number): LineChartSeries<Datum>[] {
-  const dot = { radius: dotRadius, fill: palette.outline, strokeWidth: 0 };
+  const dot = { visible: true, radius: dotRadius, fill: palette.outline, strokeWidth: 0 };
   return [
     { yKey: 'target', color: palette.doneText, strokeWidth: 1.5 },
     { yKey: 'planned', color: palette.muted, strokeWidth: 1.5, strokeDasharray: [6, 5] },
