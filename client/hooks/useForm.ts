@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
+import { prepareToSave } from '@/store/commit';
 import type { Thunk } from '@/store/store';
 import { toastShown } from '@/store/toastsSlice';
 
@@ -15,11 +16,18 @@ export interface Form {
   isFinished(): boolean;
 }
 
+/** Work that can wait goes after the frame in which a form opens or closes. */
+const SETTLE_MS = 100;
+
 export function useForm(): Form {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { busy, failure, run } = useAction();
   const finished = useRef(false);
+  useEffect(() => {
+    const timer = setTimeout(prepareToSave, SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   return {
     busy,
@@ -32,7 +40,7 @@ export function useForm(): Form {
         await dispatch(write);
         finished.current = true;
         if (navigation.isFocused()) navigation.goBack();
-        dispatch(toastShown(confirmation));
+        setTimeout(() => dispatch(toastShown(confirmation)), SETTLE_MS);
       });
     },
   };

@@ -36,6 +36,11 @@ function correctionsOf({ goals, history, profile }: Records): Change[] {
   }));
 }
 
+/** Builds the schemas ahead of the first save, which would otherwise wait for them. */
+export function prepareToSave(): void {
+  for (const schema of [dataSchemas.weightEntry, dataSchemas.goal]) schema.safeParse({});
+}
+
 export type Plan = (records: Records, sql: Sql) => Change[] | Promise<Change[]>;
 
 /**

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
 import type { StorageProblem } from '@/lib/database/storageError';
 import type { Goal, Profile, Saved } from '@shared/records/types';
@@ -17,18 +17,14 @@ interface RecordsState extends Records {
 
 const initialState: RecordsState = { status: 'loading', profile: null, goals: [], history: [] };
 
-export const recordsSlice = createSlice({
-  name: 'records',
-  initialState,
-  reducers: {
-    recordsChanged(_state, { payload }: PayloadAction<Records>): RecordsState {
-      // Immer walks every item of an array that is not frozen yet.
-      return { ...payload, history: Object.freeze(payload.history), status: 'ready' };
-    },
-    recordsFailed(state, { payload }: PayloadAction<StorageProblem>) {
-      state.status = payload;
-    },
-  },
-});
+export const recordsChanged = createAction<Records>('records/changed');
+export const recordsFailed = createAction<StorageProblem>('records/failed');
 
-export const { recordsChanged, recordsFailed } = recordsSlice.actions;
+// Not `createSlice`: Immer would walk and freeze the history, and frozen arrays are slow to copy.
+export const recordsSlice = {
+  reducerPath: 'records' as const,
+  reducer(state: RecordsState = initialState, action: UnknownAction): RecordsState {
+    if (recordsChanged.match(action)) return { ...action.payload, status: 'ready' };
+    return recordsFailed.match(action) ? { ...state, status: action.payload } : state;
+  },
+};

@@ -46,5 +46,8 @@ export function sinceStart(goal: Goal, history: History): History {
 export function reaches(goal: Ends, markKg: number, unit: Unit): (weighIn: WeighIn) => boolean {
   const direction = directionOf(goal);
   const mark = displayed(markKg, unit);
-  return ({ kg }) => direction !== 0 && (displayed(kg, unit) - mark) * direction >= 0;
+  // Rounding moves a weight by less than this, so most of a long history is ruled out without it.
+  const nearly = markKg * direction - 0.2;
+  return ({ kg }) =>
+    direction !== 0 && kg * direction > nearly && (displayed(kg, unit) - mark) * direction >= 0;
 }
