@@ -16,7 +16,7 @@ interface UsdaRecord {
   per100g: Nutrients;
 }
 
-/** Where USDA gives no fibre figure it is `null` here, and counts as none. */
+/** Where USDA gives no figure it is `null` here, and counts as none. */
 function record(
   description: string,
   kcal: number,
@@ -24,12 +24,20 @@ function record(
   fatG: number,
   carbsG: number,
   fibreG: number | null,
-  saturatedFatG: number,
+  saturatedFatG: number | null,
   sodiumMg: number,
 ): UsdaRecord {
   return {
     description,
-    per100g: { kcal, proteinG, fatG, carbsG, fibreG: fibreG ?? 0, saturatedFatG, sodiumMg },
+    per100g: {
+      kcal,
+      proteinG,
+      fatG,
+      carbsG,
+      fibreG: fibreG ?? 0,
+      saturatedFatG: saturatedFatG ?? 0,
+      sodiumMg,
+    },
   };
 }
 

@@ -92,7 +92,7 @@ export const BREAKFASTS = dishesOf('breakfast', [
   ['Home-made beans on toast', 'british', 12,
     { whiteBeans: 130, bread: 70, cannedTomato: 120, oliveOil: 5, paprika: 1 },
     'Simmer the beans with the tomatoes, oil and paprika for 8 minutes, and season. Toast the bread and spoon the beans over it.'],
-  ['Peanut butter and banana toast with milk', 'american', 5,
+  ['Peanut butter and banana toast', 'american', 5,
     { bread: 70, peanutButter: 15, banana: 60, milk: 240 },
     'Toast the bread and top it with the peanut butter and sliced banana. Drink the milk alongside.'],
   ['Tofu scramble with potatoes', 'american', 20,

@@ -29,7 +29,7 @@ export const MEATLESS_DINNERS = dishesOf('dinner', [
   ['Pasta e fagioli', 'italian', 25,
     { whiteBeans: 170, pasta: 55, cannedTomato: 150, carrot: 60, oliveOil: 10, garlic: 3, thyme: 1 },
     'Soften the carrot and garlic in the oil. Add the beans, tomatoes, thyme and a cup and a half of water, and bring to the boil. Add the pasta, simmer until tender and thick, and season.'],
-  ['Creamy tofu pasta with mushrooms', 'italian', 20,
+  ['Silky tofu pasta with mushrooms', 'italian', 20,
     { silkenTofu: 180, wholePasta: 75, mushrooms: 140, spinach: 50, oliveOil: 10, garlic: 3, lemon: 10 },
     'Boil the pasta, and blend the tofu with the lemon juice. Brown the mushrooms and garlic in the oil, then wilt in the spinach. Add the tofu and pasta, warm through and season.'],
   ['Spinach and ricotta pasta bake', 'italian', 35,
