@@ -62,7 +62,10 @@ export function generateMealPlan(
 
   const unfilled = openings.find(({ candidates }) => candidates.length === 0);
   if (unfilled)
-    return noPlan('no_safe_dishes', `No ${unfilled.slot.replace('_', ' ')} is safe ${advice}`);
+    return noPlan(
+      'no_safe_dishes',
+      `No ${unfilled.slot.replace('_', ' ')} of the right size is safe ${advice}`,
+    );
 
   const order = { calories, openings, random: seededRandom(request.seed) };
   const draft = bestDraft(brief, [

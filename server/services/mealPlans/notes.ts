@@ -13,6 +13,7 @@ import type { HealthFlag, Preferences } from './preferences';
 import type { Verdict } from './validator/findings';
 
 const LOW_CALORIES = 1500;
+const HIGH_FIBRE_GRAMS = 70;
 
 const HEALTH_CAUTIONS: Record<Exclude<HealthFlag, 'allergy'>, string> = {
   pregnancy:
@@ -70,11 +71,20 @@ function isServed(term: FoodTerm, days: readonly MenuDay[]): boolean {
   );
 }
 
-function healthCautions({ healthFlags }: Preferences, calories: number): string[] {
+function healthCautions(
+  { healthFlags }: Preferences,
+  calories: number,
+  days: readonly MenuDay[],
+): string[] {
   const cautions = healthFlags.flatMap((flag) => (flag === 'allergy' ? [] : HEALTH_CAUTIONS[flag]));
   if (calories < LOW_CALORIES) {
     cautions.push(
       'Under 1,500 kcal a day is too little for many adults. See a doctor or dietitian before eating this little for long.',
+    );
+  }
+  if (days.some(({ macros }) => macros.fibreG > HIGH_FIBRE_GRAMS)) {
+    cautions.push(
+      'Some days are very high in fibre. If you are not used to that, build up slowly and drink plenty of water.',
     );
   }
   return cautions;
@@ -148,7 +158,7 @@ export function cautionsFor(
   shortfalls: Verdict['shortfalls'],
 ): string[] {
   return bounded([
-    ...healthCautions(preferences, calories),
+    ...healthCautions(preferences, calories, days),
     ...(notUnderstood.length > 0
       ? [
           'Some of your text was not understood, so the menu may not follow it. Check the ingredients yourself, or reword it.',

@@ -10,6 +10,8 @@ export interface Clause {
   /** What joins it to the clause before. */
   link: Link;
   stance: Stance;
+  /** The stance was stated, here or at the head of its list, and is not just the default. */
+  isCued: boolean;
   /** It takes back an earlier like, as in "…but I'm allergic". */
   retracts: boolean;
 }
@@ -84,47 +86,50 @@ function split(sentence: string): Clause[] {
     const [first, last] = [own[0], own.at(-1)];
     if (!first || !last) return [];
     const text = sentence.slice(first.start, last.start + last.text.length);
-    return [{ text, tokens: own, link, stance: ownStance(own, link), retracts: false }];
+    const isCued = link === 'except' || has(own, [...WARNINGS, 'like', 'fine']);
+    return [{ text, tokens: own, link, stance: ownStance(own, link), isCued, retracts: false }];
   });
 }
 
 const continuesList = ({ link }: Clause): boolean => link === 'comma' || link === 'and';
 
+const approves = ({ stance }: Clause): boolean => stance === 'like' || stance === 'fine';
+
+function inheritsFrom(previous: Clause, clause: Clause): boolean {
+  // An allergy also reaches down a list that is written one food to a line.
+  if (!continuesList(clause))
+    return (
+      clause.link === 'start' &&
+      previous.stance === 'allergy' &&
+      isBare(clause) &&
+      has(clause.tokens, ['food'])
+    );
+  if (!previous.isCued || !has(previous.tokens, SUBJECTS)) return false;
+  if (previous.stance === 'fine' && clause.link === 'comma') return false;
+  // "no fish, like tuna" gives an example of what is avoided.
+  return isBare(clause) || (!approves(previous) && clause.tokens[0]?.text.toLowerCase() === 'like');
+}
+
 /** "allergic to eggs, soy and fish": the head of a list speaks for the rest. */
 function carryForward(clauses: readonly Clause[]): void {
   clauses.forEach((clause, index) => {
     const previous = clauses[index - 1];
-    if (!previous || !continuesList(clause)) return;
-    const approves = previous.stance === 'like' || previous.stance === 'fine';
-    // "no fish, like tuna" gives an example of what is avoided.
-    const isExample =
-      !approves &&
-      clause.tokens[0]?.text.toLowerCase() === 'like' &&
-      has(previous.tokens, ['food']);
-    if (!isBare(clause) && !isExample) return;
-    if (approves && !has(previous.tokens, SUBJECTS)) return;
-    if (approves && !has(previous.tokens, ['like', 'fine']) && !isBare(previous)) return;
-    if (
-      approves &&
-      isBare(previous) &&
-      !has(previous.tokens, ['food']) &&
-      has(clause.tokens, ['food'])
-    )
-      return;
-    if (previous.stance === 'fine' && clause.link === 'comma') return;
-    if (!approves && !warns(previous) && !has(clause.tokens, ['food'])) return;
+    if (!previous || !inheritsFrom(previous, clause)) return;
     clause.stance = previous.stance;
+    clause.isCued = true;
   });
 }
 
-/** "walnuts and almonds are dangerous": a warning at the end of a list speaks for it too. */
+/** "walnuts and almonds are dangerous": a verdict at the end of a list speaks for it too. */
 function carryBack(clauses: readonly Clause[]): void {
   clauses.forEach((clause, index) => {
-    if (!hasTrailingCue(clause) || clause.stance === 'like' || clause.stance === 'fine') return;
+    if (!hasTrailingCue(clause)) return;
     let later = clause;
     for (const earlier of clauses.slice(0, index).reverse()) {
       const sharesFree = later.link === 'and' && has(clause.tokens, ['free']);
       if (!continuesList(later) || !(isBare(earlier) || sharesFree)) return;
+      // Permission reaches less far than a warning: only over "and", and never over another cue.
+      if (approves(clause) && (later.link !== 'and' || earlier.isCued)) return;
       if (earlier.stance !== 'allergy' && has(earlier.tokens, ['food']))
         earlier.stance = clause.stance;
       later = earlier;
@@ -140,10 +145,10 @@ function applyAfterthoughts(clauses: readonly Clause[]): void {
       tokens.at(-1)?.kind === 'unknown' &&
       /^(no|hate|allergic to) /i.test(clause.text) &&
       !has(tokens, ['pronoun']);
-    const introducesList = clauses[index + 1]?.link === 'comma' && link === 'start';
+
     const isDoubt =
       warns(clause) || (has(tokens, ['unknown']) && (link === 'but' || has(tokens, ['pronoun'])));
-    if (has(tokens, SUBJECTS) || namesUnknownFood || introducesList || !isDoubt) return;
+    if (has(tokens, SUBJECTS) || namesUnknownFood || !isDoubt) return;
     if (has(tokens, ['diet', 'time'])) return;
     for (const earlier of clauses.slice(0, index).reverse()) {
       if (!has(earlier.tokens, ['food'])) return;
@@ -157,7 +162,11 @@ function applyAfterthoughts(clauses: readonly Clause[]): void {
 
 /** Splits free text into clauses and works out how far each "no" or "love" reaches. */
 export function clausesOf(text: string): Clause[] {
-  const clauses = text.split(/[.;!?\n]+/).flatMap(split);
+  // A heading such as "Allergies:" belongs with the line below it.
+  const clauses = text
+    .replace(/:\s+/g, ': ')
+    .split(/[.;!?\n]+/)
+    .flatMap(split);
   carryForward(clauses);
   carryBack(clauses);
   applyAfterthoughts(clauses);

@@ -3,7 +3,7 @@ import type { Diet, HealthFlag } from '../preferences';
 
 export const DIET_WORDS: Record<Diet, string> = {
   vegetarian:
-    'vegetarian, vegetarianism, im veggie, am veggie, meatless, meat free, lacto ovo, ovo lacto, vegetariano, vegetariana',
+    'vegetarian, vegetarianism, veggie, meatless, meat free, lacto ovo, ovo lacto, vegetariano, vegetariana',
   vegan: 'vegan, veganism, plant based, animal product, wfpb, vegano, vegana',
   'lactose-free': 'lactose, lactose free, lactosa, laktose',
   'gluten-free':
@@ -63,9 +63,9 @@ export const CUE_WORDS = {
   and: 'and, or, nor, plus, &, /, +',
   pronoun: 'it, its, they, theyre, them, those, these',
   nothingToAvoid:
-    'no restriction, no dietary restriction, no allergy, no food allergy, no preference, im not vegan, am not vegan, im not vegetarian, am not vegetarian, im not a vegetarian, im not a vegan',
+    'no restriction, no dietary restriction, no allergy, no food allergy, allergy none, restriction none, no preference, im not vegan, am not vegan, im not vegetarian, am not vegetarian, im not a vegetarian, im not a vegan',
   filler:
-    'i, im, ive, id, ill be, me, my, we, our, you, am, is, are, be, was, have, has, had, do, does, would, will, can, could, should, must, a, an, the, any, all, some, of, to, for, in, on, at, as, with, from, that, this, so, too, also, just, only, very, really, much, many, most, mostly, please, pls, thanks, thank, eat, eating, drink, stand, tolerate, digest, handle, make, give, get, cause, keep, follow, need, use, contain, containing, food, meal, dish, recipe, diet, menu, plan, cuisine, style, product, ingredient, stuff, thing, kind, type, other, anything, everything, something, ever, always, absolutely, totally, especially, strict, strictly, severe, severely, mild, mildly, serious, chronic, diagnosed, recovering, history, disease, syndrome, condition, big, huge, good, great, better, fresh, raw, cooked, grilled, roast, roasted, baked, fried, boiled, scrambled, smoked, canned, tinned, frozen, lean, cook, cooking, prep, time, easy, simple, under, within, max, maximum, less than, no more than, up to, or less, because, since, due, including, such as, etc, breakfast, lunch, dinner, snack',
+    'i, im, ive, id, ill be, me, my, we, our, you, am, is, are, be, was, have, has, had, do, does, would, will, can, could, should, must, a, an, the, any, all, some, of, to, for, in, on, at, as, with, from, that, this, who, which, there, so, too, also, just, only, very, really, much, many, most, mostly, please, pls, thanks, thank, eat, eating, drink, stand, tolerate, digest, handle, make, give, get, cause, keep, follow, need, use, contain, containing, food, meal, dish, recipe, diet, menu, plan, cuisine, style, product, ingredient, stuff, thing, kind, type, other, anything, everything, something, ever, always, absolutely, totally, especially, strict, strictly, severe, severely, mild, mildly, serious, chronic, diagnosed, recovering, history, disease, syndrome, condition, big, huge, good, great, better, fresh, raw, cooked, grilled, roast, roasted, baked, fried, boiled, scrambled, smoked, canned, tinned, frozen, lean, cook, cooking, prep, time, easy, simple, under, within, max, maximum, than, no more than, up to, or less, because, since, due, including, such as, etc, breakfast, lunch, dinner, snack',
 } as const;
 
 export type Cue = keyof typeof CUE_WORDS;

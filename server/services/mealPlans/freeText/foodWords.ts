@@ -27,7 +27,7 @@ export const FOOD_SYNONYMS: Partial<Record<FoodTerm, string>> = {
   poultry: 'white meat, bird, fowl',
   legumes: 'pulse',
   grains: 'cereal',
-  vegetables: 'veg, veggie',
+  vegetables: 'veg, veggies',
   alliums: 'onion family',
   brassicas: 'cruciferous, cruciferous vegetable',
   'leafy greens': 'greens',
@@ -53,7 +53,8 @@ export const FOOD_SYNONYMS: Partial<Record<FoodTerm, string>> = {
   'soy mince': 'soya mince, tvp, fake meat, meat substitute',
   'soy sauce': 'soya sauce, tamari',
   lentils: 'dal, dhal, daal, red lentil',
-  chickpeas: 'chick pea, garbanzo, garbanzo bean, chana, falafel, gram flour, besan',
+  chickpeas:
+    'chick pea, garbanzo, garbanzo bean, chana, falafel, gram flour, chickpea flour, besan',
   hummus: 'houmous, humus',
   'white beans': 'cannellini, cannellini bean, navy bean, haricot bean, butter bean, baked bean',
   peas: 'green pea, split pea, snow pea, mangetout',
@@ -66,7 +67,7 @@ export const FOOD_SYNONYMS: Partial<Record<FoodTerm, string>> = {
   pasta: 'spaghetti, macaroni, penne, lasagne, lasagna',
   bread: 'toast, pitta, pita, 🍞',
   tortillas: 'taco, burrito',
-  potatoes: 'spud, white potato, fries, chips',
+  potatoes: 'spud, white potato, french fries, chips',
   'sweet potatoes': 'yam',
   squash: 'butternut, butternut squash, pumpkin',
   onions: 'shallot, scallion, spring onion, green onion, red onion, chive',
@@ -113,4 +114,4 @@ export const BROAD_WORDS: Record<string, readonly FoodTerm[]> = {
 
 /** Foods that no dish contains, so that asking to avoid one is already met. */
 export const ABSENT_FOODS =
-  'liver, offal, organ meat, tripe, duck, goose, venison, rabbit, goat, gelatin, gelatine, okra, turnip, parsnip, swede, radish, fennel, artichoke, melon, watermelon, grapefruit, papaya, fig, prune, rhubarb, blackberry, cranberry, pomegranate, pickle, gherkin, caper, sauerkraut, kimchi, seaweed, coffee, tea, soda, msg, aspartame, sweetener, artificial sweetener, liquorice, licorice, nutmeg, poppy seed, fava bean, broad bean, lima bean, millet, quorn, horseradish, wasabi, sushi, pizza, cake, candy';
+  'liver, offal, organ meat, tripe, duck, goose, venison, rabbit, okra, turnip, parsnip, swede, radish, artichoke, melon, watermelon, grapefruit, papaya, fig, prune, rhubarb, blackberry, cranberry, pomegranate, pickle, gherkin, caper, sauerkraut, kimchi, seaweed, coffee, tea, soda, aspartame, sweetener, artificial sweetener, liquorice, licorice, poppy seed, fava bean, broad bean, lima bean, millet, quorn, horseradish, wasabi, sushi, pizza, cake, candy';

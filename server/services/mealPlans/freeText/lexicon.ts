@@ -28,7 +28,8 @@ export function stem(word: string): string {
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\p{M}'’]/gu, '');
-  if (plain.length <= 3) return plain;
+  // "Veggie" is a diet and "veggies" are food, so those two stay apart.
+  if (plain.length <= 3 || plain === 'veggie') return plain;
   return plain
     .replace(/ies?$/, 'y')
     .replace(/(o|ch|sh)es$/, '$1')

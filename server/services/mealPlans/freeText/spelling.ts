@@ -7,6 +7,7 @@ const NEVER_GUESSED = new Set(['like', 'fine', 'filler', 'nothingToAvoid', 'pron
 
 const GUESSABLE_WORDS = [...LEXICON]
   .filter(([phrase, { kind }]) => !phrase.includes(' ') && !NEVER_GUESSED.has(kind))
+  .filter(([, meaning]) => meaning.kind !== 'food' || meaning.terms.length > 0)
   .map(([word]) => word);
 
 /** Whether `edits` insertions, deletions, replacements or swaps turn one word into the other. */

@@ -1,9 +1,10 @@
 import type { MealSlot } from '@shared/meals/mealPlan';
 import type { Budget } from '@shared/meals/request';
 import type { Course } from '../food/dishes';
+import { DISH_KIND_NAMES, type FoodTerm } from '../food/foodTerms';
 import type { Ingredient } from '../food/ingredients';
 import type { Preferences } from '../preferences';
-import { allowedRecipes, type Recipe } from './allowedRecipes';
+import { allowedRecipes, forbiddenTerms, type Recipe } from './allowedRecipes';
 import { sittingsFor, type Sitting } from './dayLayout';
 import { servingFor, type Serving } from './serving';
 
@@ -18,8 +19,9 @@ export interface Candidate {
   /** How poorly it suits the brief, whatever else is on the menu. Lower is better. */
   mismatch: number;
   isLiked: boolean;
-  /** The foods that make the dish what it is. */
-  mainFoods: Ingredient[];
+  proteins: FoodTerm[];
+  /** What else makes the dish what it is: its kind, its fruit and its bulk. */
+  traits: FoodTerm[];
 }
 
 /** A sitting with every dish that could fill it. */
@@ -39,7 +41,7 @@ const COURSE_MISMATCH: Record<MealSlot, Partial<Record<Course, number>>> = {
 /** `priceRank` is where among the sitting's dishes a budget aims, from cheapest (0) to dearest (1). */
 const BUDGET_AIMS: Record<Budget, { topTier: number; priceRank: number }> = {
   low: { topTier: 1, priceRank: 0 },
-  medium: { topTier: 2, priceRank: 0.55 },
+  medium: { topTier: 2, priceRank: 0.6 },
   high: { topTier: 3, priceRank: 1 },
 };
 
@@ -57,13 +59,35 @@ function timeMismatch({ dish }: Recipe, slot: MealSlot, maxMinutes: number | nul
   return Math.min(1, Math.max(0, dish.minutes - patience) / 15);
 }
 
+const MEAT_SUBSTITUTES: readonly FoodTerm[] = ['tofu', 'tempeh', 'soy mince', 'seitan'];
+
+/** Someone who eats meat expects it at most dinners, and tofu only now and then. */
+function habitMismatch({ tags }: Recipe, slot: MealSlot, preferences: Preferences): number {
+  if (forbiddenTerms(preferences).has('meat')) return 0;
+  if (MEAT_SUBSTITUTES.some((term) => tags.has(term))) return 1.6;
+  if (tags.has('meat') || tags.has('seafood')) return 0;
+  return slot === 'dinner' ? 1.2 : slot === 'lunch' ? 0.4 : 0;
+}
+
+function traitsOf({ recipe, portions, nutrients }: Serving): FoodTerm[] {
+  const prominent = portions.filter(
+    ({ ingredient: { role, per100g }, grams }) =>
+      role === 'fruit' ||
+      (role !== 'protein' && (per100g.kcal * grams) / 100 > 0.2 * nutrients.kcal),
+  );
+  return [
+    ...DISH_KIND_NAMES.filter((kind) => recipe.tags.has(kind)),
+    ...prominent.map(({ ingredient }) => ingredient.family),
+  ];
+}
+
 function toCandidate(
   serving: Serving,
   priceRank: number,
   slot: MealSlot,
   { budget, preferences }: Brief,
 ): Candidate {
-  const { recipe, portions, nutrients } = serving;
+  const { recipe, portions } = serving;
   const aim = BUDGET_AIMS[budget];
   const isWanted = ({ tags }: Pick<Ingredient, 'tags'>): boolean =>
     preferences.likes.some((term) => tags.has(term));
@@ -78,16 +102,14 @@ function toCandidate(
     mismatch:
       (COURSE_MISMATCH[slot][recipe.dish.course] ?? 0) +
       timeMismatch(recipe, slot, preferences.maxMinutes) +
+      (isLiked ? 0 : habitMismatch(recipe, slot, preferences)) +
       treatCost * treats.length +
-      (budget === 'low' ? 1 : 2.2) * Math.abs(priceRank - aim.priceRank),
-    mainFoods: portions
-      .filter(
-        ({ ingredient, grams }) =>
-          ingredient.role === 'protein' ||
-          ingredient.role === 'fruit' ||
-          (ingredient.per100g.kcal * grams) / 100 > 0.2 * nutrients.kcal,
-      )
-      .map(({ ingredient }) => ingredient),
+      (portions.some(({ ingredient }) => ingredient.priceTier >= aim.topTier) ? 0 : 0.8) +
+      (budget === 'low' ? 1.2 : 2.2) * Math.abs(priceRank - aim.priceRank),
+    proteins: portions
+      .filter(({ ingredient }) => ingredient.role === 'protein')
+      .map(({ ingredient }) => ingredient.family),
+    traits: traitsOf(serving),
   };
 }
 

@@ -36,9 +36,8 @@ function sameness(candidate: Candidate, others: readonly Candidate[]): number {
   let score = 0;
   for (const other of others) {
     if (other.serving.recipe.dish === candidate.serving.recipe.dish) return Infinity;
-    for (const food of candidate.mainFoods) {
-      if (other.mainFoods.includes(food)) score += food.role === 'protein' ? 1.6 : 0.7;
-    }
+    for (const protein of candidate.proteins) if (other.proteins.includes(protein)) score += 1.8;
+    for (const trait of candidate.traits) if (other.traits.includes(trait)) score += 1;
   }
   return score;
 }
@@ -66,7 +65,7 @@ function chooseDishes(
           round === 0
             ? 0
             : balanceWeight * (imbalance(day, 0.02) + 2 * Math.abs(day.kcal / calories - 1)) +
-              4 * heaviness(day);
+              9 * heaviness(day);
         const total = score + strain + sameness(candidate, others);
         if (total < lowest) [chosen[index], lowest] = [candidate, total];
       }

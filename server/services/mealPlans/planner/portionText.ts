@@ -15,7 +15,7 @@ function fraction(value: number, parts: 1 | 2 | 4): string {
 }
 
 function volume(cups: number): string {
-  if (cups >= 0.35) return `${fraction(cups, 4)} ${cups >= 1.125 ? 'cups' : 'cup'}`;
+  if (cups >= 0.44) return `${fraction(cups, 4)} ${cups >= 1.125 ? 'cups' : 'cup'}`;
   const teaspoons = cups * TEASPOONS_PER_CUP;
   if (teaspoons < 2.6) return `${fraction(teaspoons, teaspoons < 0.9 ? 4 : 2)} tsp`;
   return `${fraction(cups * TABLESPOONS_PER_CUP, 2)} tbsp`;

@@ -43,14 +43,23 @@ function stepFor({ dish }: Recipe, { measure, tags, role }: Ingredient, grams: n
   return isBulky ? 10 : measure.stepGrams;
 }
 
+/** Nobody boils a spoonful of rice or makes tacos from one small tortilla. */
+function leastGrams({ role, measure, family }: Ingredient, writtenGrams: number): number {
+  const worthMaking =
+    role !== 'starch' ? 0 : measure.state === 'dry' ? 30 : family === 'tortillas' ? 45 : 0;
+  return Math.max(measure.stepGrams, 0.55 * writtenGrams, Math.min(worthMaking, writtenGrams));
+}
+
 function gramsAtSize(
   { dish }: Recipe,
   { ingredient, grams }: Recipe['lines'][number],
   size: number,
 ): number {
   const growth = dish.keepsRatio || dish.course === 'snack' ? 1 : GROWTH[ingredient.role];
-  const least = Math.max(ingredient.measure.stepGrams, grams * 0.55);
-  return Math.min(ingredient.maxGrams, Math.max(least, grams * size ** growth));
+  return Math.min(
+    ingredient.maxGrams,
+    Math.max(leastGrams(ingredient, grams), grams * size ** growth),
+  );
 }
 
 /** The multiple of the written recipe that comes closest to the calories, by bisection. */
@@ -75,8 +84,9 @@ function portionAtSize(recipe: Recipe, line: Recipe['lines'][number], size: numb
   const mostSteps = Math.floor(ingredient.maxGrams / stepGrams);
   const steps = Math.min(mostSteps, Math.max(1, Math.round(idealGrams / stepGrams)));
   const play = ingredient.role === 'seasoning' ? 0 : recipe.dish.keepsRatio ? 0.15 : 0.3;
+  const least = Math.max(idealGrams * (1 - play), leastGrams(ingredient, line.grams));
   // Salt may always drop to a pinch, to bring a day under the sodium limit.
-  const fewest = ingredient.name === 'Salt' ? 1 : Math.ceil((idealGrams * (1 - play)) / stepGrams);
+  const fewest = ingredient.family === 'salt' ? 1 : Math.ceil(least / stepGrams);
   const most = Math.min(mostSteps, Math.floor((idealGrams * (1 + play)) / stepGrams));
   return {
     ingredient,

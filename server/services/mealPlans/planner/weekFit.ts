@@ -1,4 +1,5 @@
 import type { MealSlot, MenuDay } from '@shared/meals/mealPlan';
+import { INGREDIENT_BY_NAME } from '../food/ingredients';
 import type { Candidate } from './candidates';
 
 const isMainMeal = (slot: MealSlot): boolean => slot === 'lunch' || slot === 'dinner';
@@ -31,13 +32,14 @@ export function weekFit(
   const timesInMains = tally(
     meals
       .filter((meal) => isMainMeal(meal.slot))
-      .flatMap((meal) => meal.items.map((item) => item.food)),
+      .flatMap((meal) => meal.items.map((item) => INGREDIENT_BY_NAME.get(item.food)?.family ?? '')),
   );
 
+  const lacksVariety = new Set(meals.map((meal) => meal.dishId)).size < 2.8 * otherDays.length;
   // The first days are free to open the shopping list; the later ones should use it up.
   const newFoodCost = Math.min(0.7, 0.1 + 0.2 * otherDays.length);
 
-  return ({ serving, mainFoods, isLiked }, slot) => {
+  return ({ serving, proteins, isLiked }, slot) => {
     const { id } = serving.recipe.dish;
     const served = timesServed(id);
     const newFoods = serving.portions.filter(
@@ -45,10 +47,10 @@ export function weekFit(
     );
     let score = newFoodCost * newFoods.length + 1.5 * timesNextDoor(id);
     if (isMainMeal(slot)) {
-      const proteins = mainFoods.filter(({ role }) => role === 'protein');
-      const monotony = Math.max(0, ...proteins.map(({ name }) => timesInMains(name)));
-      score += (served >= 2 ? 60 : 1.8 * served) + 0.15 * monotony ** 2;
+      const monotony = Math.max(0, ...proteins.map(timesInMains));
+      score += (served >= 2 ? 60 : (slot === 'dinner' ? 3.2 : 1.8) * served) + 0.15 * monotony ** 2;
     } else score += 0.35 * served ** 2;
+    if (lacksVariety && served > 0) score += 3;
     if (isLiked && served === 0) score -= isMainMeal(slot) ? 2.2 : 1.2;
     if (preferredDinnerIds.includes(id) && timesAtDinner(id) === 0)
       score += slot === 'dinner' ? -9 : 4;

@@ -128,4 +128,7 @@ export const BREAKFASTS = dishesOf('breakfast', [
   ['Miso tofu and rice breakfast bowl', 'japanese', 20,
     { silkenTofu: 150, rice: 45, edamame: 60, miso: 10, springOnion: 15, sesameSeeds: 5 },
     'Boil the rice. Warm the cubed tofu and edamame in a cup of water, then stir in the miso off the heat. Pour over the rice and top with the spring onion and sesame seeds.'],
+  ['Ginger rice porridge with tofu', 'chinese', 35,
+    { rice: 50, tofu: 150, springOnion: 15, peanuts: 10, soySauce: 10, ginger: 5 },
+    'Simmer the rice and ginger in eight times their weight of water for 30 minutes, stirring now and then. Add the cubed tofu and warm through. Top with the soy sauce, spring onion and peanuts.'],
 ]);

@@ -158,4 +158,7 @@ export const LUNCHES = dishesOf('lunch', [
   ['Green pea and white bean soup', null, 15,
     { peas: 180, whiteBeans: 160, oliveOil: 10, sunflowerSeeds: 10, lemon: 10 },
     'Simmer the peas and beans in a cup and a half of water for 6 minutes. Blend with the oil and lemon juice, and season. Top with the sunflower seeds.'],
+  ['Tofu in tomato sauce with rice', 'vietnamese', 20,
+    { tofu: 200, rice: 65, tomato: 170, springOnion: 15, oil: 5, soySauce: 10 },
+    'Boil the rice. Brown the cubed tofu in the oil, add the chopped tomato and soy sauce, and simmer for 8 minutes. Serve over the rice with the spring onion.'],
 ]);

@@ -107,4 +107,7 @@ export const MEATLESS_DINNERS = dishesOf('dinner', [
   ['Socca with white beans and broccoli', 'french', 30,
     { chickpeaFlour: 70, whiteBeans: 90, broccoli: 130, oliveOil: 10, lemon: 10, thyme: 1 },
     'Whisk the chickpea flour and thyme with twice their weight of water, and season. Heat the oil in a tin, pour in the batter and bake at 230 °C (450 °F) for 15 minutes. Top with the steamed broccoli, warm beans and lemon juice.'],
+  ['Tofu and potato curry with rice', 'indian', 30,
+    { tofu: 200, potato: 110, rice: 45, cannedTomato: 130, oil: 5, curryPowder: 4 },
+    'Brown the cubed tofu in the oil with the curry powder. Add the diced potato, tomatoes and half a cup of water, simmer for 18 minutes and season. Serve with the boiled rice.'],
 ]);

@@ -110,7 +110,7 @@ export const SNACKS = dishesOf('snack', [
   ['Mango lassi', 'indian', 4,
     { yogurt: 130, mango: 130, milk: 80 },
     'Blend the yogurt, mango and milk until smooth.'],
-  ['Small bowl of muesli', null, 2,
+  ['Raisin muesli', null, 2,
     { oats: 30, milk: 160, raisins: 15 },
     'Pour the milk over the oats and raisins.'],
   ['Peach and cashews', null, 1,
@@ -122,4 +122,7 @@ export const SNACKS = dishesOf('snack', [
   ['Banana and sunflower seeds', null, 1,
     { banana: 120, sunflowerSeeds: 15 },
     'Slice the banana and scatter over the sunflower seeds.'],
+  ['Cinnamon rice pudding', 'british', 30,
+    { rice: 25, milk: 220, raisins: 10, cinnamon: 0.5 },
+    'Simmer the rice in the milk for 25 minutes, stirring often. Add the raisins and cinnamon, and eat warm or cold.'],
 ]);

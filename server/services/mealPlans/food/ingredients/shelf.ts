@@ -21,6 +21,8 @@ export interface Ingredient {
   /** The most that one meal may hold. */
   maxGrams: number;
   measure: Measure;
+  /** Its own term, which red and green lentils share. */
+  family: FoodTerm;
   /** What it is and what it commonly hides, with their groups. */
   tags: ReadonlySet<FoodTerm>;
 }
@@ -32,7 +34,8 @@ type Row = [
   usdPerKg: number,
   maxGrams: number,
   measure: Measure,
-  ...tags: FoodTerm[],
+  family: FoodTerm,
+  ...otherTags: FoodTerm[],
 ];
 
 /** Builds the ingredients that share an aisle and a role from one table row each. */
@@ -42,10 +45,10 @@ export function shelf<Id extends string>(
   rows: Record<Id, Row>,
 ): Record<Id, Ingredient> {
   const entries = Object.entries<Row>(rows).map(([id, row]): [string, Ingredient] => {
-    const [name, ndbNo, priceTier, usdPerKg, maxGrams, measure, ...tags] = row;
+    const [name, ndbNo, priceTier, usdPerKg, maxGrams, measure, family, ...otherTags] = row;
     const { per100g } = USDA_RECORDS[ndbNo];
     const facts = { name, ndbNo, per100g, aisle, role, priceTier, usdPerKg, maxGrams, measure };
-    return [id, { ...facts, tags: withGroups(tags) }];
+    return [id, { ...facts, family, tags: withGroups([family, ...otherTags]) }];
   });
   return Object.fromEntries(entries) as Record<Id, Ingredient>;
 }
