@@ -8,6 +8,14 @@ export const NOTE_MAX_LENGTH = 500;
 export const EARLIEST_YEAR = 1900;
 export const GOAL_MAX_YEARS = 20;
 
+export const SHEET = {
+  nameLength: 60,
+  sets: { min: 1, max: 10 },
+  reps: { min: 1, max: 100 },
+  loadKg: { min: 0, max: 500 },
+  restSec: { min: 0, max: 600 },
+};
+
 export function birthYearRule(thisYear: number): NumberRule {
   return { min: EARLIEST_YEAR, max: thisYear, decimals: 0 };
 }

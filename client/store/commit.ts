@@ -24,6 +24,8 @@ function applyChange(records: Records, change: Change): Records {
       const history = change.data ? withWeighIn(others, weighInOf(id, change.data)) : others;
       return { ...records, history };
     }
+    default:
+      return records;
   }
 }
 

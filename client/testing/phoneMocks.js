@@ -15,7 +15,11 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'en' }],
   getCalendars: () => [{ uses24hourClock: true }],
 }));
-jest.mock('expo-haptics', () => ({ NotificationFeedbackType: {}, notificationAsync: jest.fn(async () => {}), selectionAsync: jest.fn(async () => {}) }));
+jest.mock('expo-haptics', () => ({
+  NotificationFeedbackType: {},
+  notificationAsync: jest.fn(async () => {}),
+  selectionAsync: jest.fn(async () => {}),
+}));
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
   launchCameraAsync: jest.fn(),

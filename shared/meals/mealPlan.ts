@@ -98,6 +98,26 @@ export const mealPlanSchema = z.object({
   ...notesSchema.shape,
 });
 
+const savedMealSchema = mealSchema
+  .partial({ slot: true, dishId: true, minutes: true, method: true, macros: true })
+  .extend({
+    items: z.array(mealItemSchema.partial({ grams: true, ndbNo: true, aisle: true })).max(20),
+  });
+
+/** A plan as a record. One made elsewhere may hold no more than dishes, portions and calories. */
+export const savedMealPlanSchema = mealPlanSchema
+  .partial()
+  .required({ calories: true, restrictions: true, budget: true, createdAt: true })
+  .extend({
+    days: z
+      .array(
+        menuDaySchema
+          .partial({ kcal: true, macros: true })
+          .extend({ meals: z.array(savedMealSchema).max(MAX_MEALS_A_DAY) }),
+      )
+      .length(DAYS_IN_PLAN),
+  });
+
 export const redoDayRequestSchema = z.object({
   plan: mealPlanSchema,
   day: dayNumberSchema,
@@ -118,5 +138,6 @@ export type Meal = z.infer<typeof mealSchema>;
 export type MenuDay = z.infer<typeof menuDaySchema>;
 export type SavedPreferences = z.infer<typeof savedPreferencesSchema>;
 export type MealPlan = z.infer<typeof mealPlanSchema>;
+export type SavedMealPlan = z.infer<typeof savedMealPlanSchema>;
 export type RedoDayRequest = z.infer<typeof redoDayRequestSchema>;
 export type SwapMealRequest = z.infer<typeof swapMealRequestSchema>;

@@ -1,14 +1,24 @@
 import * as z from 'zod';
 
-import { EARLIEST_YEAR, HEIGHT_CM, NOTE_MAX_LENGTH, WEIGHT_KG } from '../limits';
+import { EARLIEST_YEAR, HEIGHT_CM, NOTE_MAX_LENGTH, SHEET, WEIGHT_KG } from '../limits';
+import { savedMealPlanSchema } from '../meals/mealPlan';
 import { UNITS } from '../weight/units';
+
+function inUtc(text: string): string {
+  const time = Date.parse(text);
+  return Number.isNaN(time) ? text : new Date(time).toISOString();
+}
 
 /** Any ISO 8601 instant, rewritten in UTC with milliseconds so that instants sort as text. */
 export const instant = z.iso
   .datetime({ offset: true })
-  .transform((text) => new Date(text).toISOString());
+  // Most instants come from the app in this form already, and parsing dates is the slow part.
+  .overwrite((text) => (text.length === 24 && text.endsWith('Z') ? text : inUtc(text)));
 
-const weightKg = z.number().min(WEIGHT_KG.min).max(WEIGHT_KG.max);
+const within = ({ min, max }: { min: number; max: number }): z.ZodNumber =>
+  z.number().min(min).max(max);
+
+const weightKg = within(WEIGHT_KG);
 
 const profile = z.object({
   heightCm: z.number().min(HEIGHT_CM.min).max(HEIGHT_CM.max).nullable().default(null),
@@ -38,5 +48,50 @@ const goal = z.object({
   achievedAt: instant.nullable().default(null),
 });
 
+export const recordId = z.guid();
+const exerciseId = z.string().min(1).max(100);
+
+const sheet = z.object({
+  name: z.string().min(1).max(SHEET.nameLength),
+  source: z.enum(['manual', 'generated']),
+  dayLabel: z.string().max(SHEET.nameLength).nullable().default(null),
+});
+
+const sheetItem = z.object({
+  sheetId: recordId,
+  exerciseId,
+  order: z.int().min(0).max(1000),
+  sets: within(SHEET.sets).int(),
+  reps: within(SHEET.reps).int(),
+  loadKg: within(SHEET.loadKg),
+  restSec: within(SHEET.restSec).int(),
+});
+
+const session = z.object({
+  sheetId: recordId,
+  startedAt: instant,
+  finishedAt: instant.nullable().default(null),
+  status: z.enum(['in_progress', 'finished', 'abandoned']),
+});
+
+const setLog = z.object({
+  sessionId: recordId,
+  exerciseId,
+  setIndex: z.int().min(0).max(1000),
+  reps: within(SHEET.reps).int(),
+  loadKg: within(SHEET.loadKg),
+  done: z.boolean(),
+  doneAt: instant.nullable().default(null),
+});
+
 /** The content of each type of record. */
-export const dataSchemas = { profile, weightEntry, goal };
+export const dataSchemas = {
+  profile,
+  weightEntry,
+  goal,
+  sheet,
+  sheetItem,
+  session,
+  setLog,
+  mealPlan: savedMealPlanSchema,
+};
