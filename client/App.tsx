@@ -1,6 +1,5 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
@@ -14,21 +13,15 @@ import type { AppStore } from './store/store';
 
 export function App({ store }: { store: AppStore }): ReactElement {
   const palette = useColorScheme() === 'dark' ? palettes.dark : palettes.light;
-  const [queryClient] = useState(
-    // Most queries read this device, so they must run offline too.
-    () => new QueryClient({ defaultOptions: { queries: { networkMode: 'always', retry: false } } }),
-  );
   return (
     <PaletteContext value={palette}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="auto" />
         <RenderGuard>
           <Provider store={store}>
-            <QueryClientProvider client={queryClient}>
-              <KeyboardProvider>
-                <Root />
-              </KeyboardProvider>
-            </QueryClientProvider>
+            <KeyboardProvider>
+              <Root />
+            </KeyboardProvider>
           </Provider>
         </RenderGuard>
       </SafeAreaProvider>

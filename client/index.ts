@@ -3,14 +3,19 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 
 import { App } from './App';
+import { onWakeUp } from './lib/device/wakeUps';
 import { deviceServices } from './lib/deviceServices';
 import { launch } from './store/launch';
 import { createStore } from './store/store';
+import { startAutoSync } from './store/sync/autoSync';
+import { syncWanted } from './store/sync/syncSlice';
 
 void preventAutoHideAsync();
 
 // The database opens while the interface is still loading.
 const store = createStore(deviceServices());
 void store.dispatch(launch());
+startAutoSync(store);
+onWakeUp(() => store.dispatch(syncWanted()));
 
 registerRootComponent(() => createElement(App, { store }));

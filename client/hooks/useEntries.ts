@@ -39,11 +39,20 @@ export function useEntries(): Entries {
   };
 }
 
-export function usePhotoUri(photoFile: string | null): string | undefined {
+interface EntryPhoto {
+  exists: boolean;
+  /** Undefined while it downloads, or if it can't. */
+  uri?: string;
+  failed: boolean;
+}
+
+export function useEntryPhoto(entry: SavedEntry | undefined): EntryPhoto {
   const dispatch = useAppDispatch();
-  return useQuery({
-    queryKey: ['photo', photoFile],
-    queryFn: () => dispatch(photoUri(photoFile ?? '')),
-    enabled: photoFile !== null,
-  }).data;
+  const identity = entry?.photoFile ?? entry?.data.photoRemoteKey;
+  const { data, isError } = useQuery({
+    queryKey: ['photo', identity],
+    queryFn: () => dispatch(photoUri(entry?.id ?? '')),
+    enabled: Boolean(identity),
+  });
+  return { exists: Boolean(identity), uri: data, failed: isError };
 }

@@ -1,9 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
+import { apiAddress } from './api/address';
+import { createHttp } from './api/http';
 import { connect } from './database/connection';
 import { openDatabase } from './database/open';
 import { photoFolder } from './device/photoFolder';
+import { scratch } from './device/scratch';
+import { tokenStore } from './device/tokenStore';
 import type { Services } from './services';
 
 export function deviceServices(): Services {
@@ -11,6 +15,9 @@ export function deviceServices(): Services {
     database: connect(openDatabase),
     photos: photoFolder,
     keyValues: AsyncStorage,
+    tokens: tokenStore,
+    scratch,
+    http: createHttp(apiAddress()),
     newId: randomUUID,
     now: () => Date.now(),
   };

@@ -1,3 +1,4 @@
+import type { Http } from './api/http';
 import type { Database } from './database/connection';
 
 export type Bytes = Uint8Array<ArrayBuffer>;
@@ -17,6 +18,28 @@ export interface PhotoFolder {
 export interface KeyValueStore {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+  multiRemove(keys: readonly string[]): Promise<void>;
+}
+
+export interface TokenStore {
+  read(): Promise<string | null>;
+  write(token: string): Promise<void>;
+  remove(): Promise<void>;
+}
+
+/** A file on its way out of the app, written a piece at a time. */
+export interface OutgoingFile {
+  append(bytes: Uint8Array): void;
+  /** Hands it to the share sheet, or to a browser's downloads. */
+  share(): Promise<void>;
+  discard(): void;
+}
+
+/** Working copies: exports, what the pickers leave behind, and decoded images. */
+export interface Scratch {
+  create(name: string, mimeType: string): OutgoingFile;
+  clear(): Promise<void>;
 }
 
 /** Everything outside the store that it acts on. Tests supply their own hardware and clock. */
@@ -24,6 +47,9 @@ export interface Services {
   database: Database;
   photos: PhotoFolder;
   keyValues: KeyValueStore;
+  tokens: TokenStore;
+  scratch: Scratch;
+  http: Http;
   newId(): string;
   now(): number;
 }

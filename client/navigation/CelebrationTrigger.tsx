@@ -15,7 +15,9 @@ export function CelebrationTrigger({ topRoute }: { topRoute?: keyof StackRoutes 
   const dispatch = useAppDispatch();
   const goal = useActiveGoal();
   const celebrated = useAppSelector((state) => state.preferences.celebratedGoalIds);
-  const goalId = goal?.data.achievedAt && !celebrated.includes(goal.id) ? goal.id : null;
+  const catchingUp = useAppSelector((state) => state.account.owner?.catchingUp);
+  const goalId =
+    !catchingUp && goal?.data.achievedAt && !celebrated.includes(goal.id) ? goal.id : null;
 
   useEffect(() => {
     if (goalId === null || !RESTING_ROUTES.includes(topRoute)) return;

@@ -6,6 +6,7 @@ import { useFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useMemo, type ReactElement } from 'react';
 
+import { Queries } from '@/components/app/Queries';
 import { Recovery } from '@/components/app/Recovery';
 import { Toasts } from '@/components/ui/Toasts';
 import { fonts } from '@/constants/theme';
@@ -50,7 +51,9 @@ export function Root(): ReactElement | null {
       documentTitle={{ formatter: () => t('common.appName') }}
       onReady={hideSplash}
     >
-      <Screens />
+      <Queries>
+        <Screens />
+      </Queries>
       <Toasts />
     </NavigationContainer>
   );

@@ -2,6 +2,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { useAppSelector } from '@/hooks/useStore';
+import { DeleteAccountScreen } from '@/screens/account/DeleteAccountScreen';
+import { DeleteDataScreen } from '@/screens/account/DeleteDataScreen';
+import { SignInScreen } from '@/screens/account/SignInScreen';
 import { CelebrationScreen } from '@/screens/goals/CelebrationScreen';
 import { GoalDetailScreen } from '@/screens/goals/GoalDetailScreen';
 import { GoalEditorScreen } from '@/screens/goals/GoalEditorScreen';
@@ -10,6 +13,7 @@ import { AboutYouScreen } from '@/screens/onboarding/AboutYouScreen';
 import { AcceptDisclaimerScreen } from '@/screens/onboarding/AcceptDisclaimerScreen';
 import { DisclaimerTextScreen } from '@/screens/settings/DisclaimerTextScreen';
 import { EditProfileScreen } from '@/screens/settings/EditProfileScreen';
+import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
 import { LogWeightScreen } from '@/screens/weight/LogWeightScreen';
 
 import { CelebrationTrigger } from './CelebrationTrigger';
@@ -37,6 +41,9 @@ export function Screens(): ReactElement {
           <Stack.Screen name="Goals" getComponent={() => GoalsScreen} />
           <Stack.Screen name="GoalDetail" getComponent={() => GoalDetailScreen} />
           <Stack.Screen name="DisclaimerText" getComponent={() => DisclaimerTextScreen} />
+          <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+          <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
+          <Stack.Screen name="DeleteData" getComponent={() => DeleteDataScreen} />
           <Stack.Group screenOptions={{ presentation: 'modal' }}>
             <Stack.Screen name="LogWeight" getComponent={() => LogWeightScreen} />
             <Stack.Screen name="GoalEditor" getComponent={() => GoalEditorScreen} />
@@ -50,6 +57,12 @@ export function Screens(): ReactElement {
           <Stack.Screen name="AboutYou" getComponent={() => AboutYouScreen} />
         </>
       )}
+      <Stack.Screen
+        name="SignIn"
+        navigationKey={String(onboarded)}
+        options={{ presentation: 'modal' }}
+        getComponent={() => SignInScreen}
+      />
     </Stack.Navigator>
   );
 }

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { SavedEntry } from '@/lib/database/weightEntries';
+import type { Intent } from '@shared/accounts/signIn';
 
 export type TabRoutes = {
   Home: undefined;
@@ -22,6 +23,10 @@ export type StackRoutes = {
   Celebration: { goalId: string };
   EditProfile: undefined;
   DisclaimerText: undefined;
+  Privacy: undefined;
+  SignIn: { intent: Intent };
+  DeleteAccount: undefined;
+  DeleteData: undefined;
 };
 
 export type RouteProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

@@ -8,6 +8,7 @@ import { weighInOf, withoutWeighIn, withWeighIn } from '@shared/weight/history';
 import { savePreferences } from './preferences';
 import { recordsChanged, type Records } from './recordsSlice';
 import type { Thunk } from './store';
+import { syncWanted } from './sync/syncSlice';
 
 function applyChange(records: Records, change: Change): Records {
   const { id, updatedAt } = change;
@@ -43,33 +44,45 @@ export function prepareToSave(): void {
   for (const schema of [dataSchemas.weightEntry, dataSchemas.goal]) schema.safeParse({});
 }
 
-export type Plan = (records: Records, sql: Sql) => Change[] | Promise<Change[]>;
+/** Checks a change, and puts its data in the canonical form by which sync breaks ties. */
+function checked(change: Change): Change {
+  return { ...change, data: change.data && dataSchemas[change.type].parse(change.data) } as Change;
+}
 
 /**
- * The one way to change records. The plan sees them with no other change under way. Its changes,
- * and what follows from them for the goals, reach the disk together and only then the screen.
+ * Writes changes, with what follows from them for the goals, and only then shows them. The caller
+ * holds the database.
  */
+export const writeAndShow =
+  (sql: Sql, before: Records, changes: readonly Change[]): Thunk =>
+  async (dispatch, getState) => {
+    const changed = changes.reduce(applyChange, before);
+    // Midway through a download, a goal's crossing entry may not have arrived yet.
+    const corrections = getState().account.owner?.catchingUp ? [] : correctionsOf(changed);
+    const written = [...changes, ...corrections];
+    if (written.length > 0) await writeChanges(sql, written);
+    const after = corrections.reduce(applyChange, changed);
+    dispatch(recordsChanged(after));
+    if (written.length > 0) dispatch(syncWanted());
+
+    // A goal that a typo achieved deserves its celebration when it is achieved in earnest.
+    const celebrated = getState().preferences.celebratedGoalIds;
+    const celebratedGoalIds = celebrated.filter((id) =>
+      after.goals.some((goal) => goal.id === id && goal.data.achievedAt),
+    );
+    if (celebratedGoalIds.length < celebrated.length) {
+      await dispatch(savePreferences({ celebratedGoalIds }));
+    }
+  };
+
+export type Plan = (records: Records, sql: Sql) => Change[] | Promise<Change[]>;
+
+/** The one way for a user to change records. The plan sees them with no other change under way. */
 export const commit =
   (plan: Plan): Thunk =>
   (dispatch, getState, { database }) =>
     database.use(async (sql) => {
-      const before: Records = getState().records;
-      const changes = await plan(before, sql);
-      for (const { type, data } of changes) if (data) dataSchemas[type].parse(data);
-      const changed = changes.reduce(applyChange, before);
-      const corrections = correctionsOf(changed);
-      if (changes.length + corrections.length === 0) return;
-
-      await writeChanges(sql, [...changes, ...corrections]);
-      const after = corrections.reduce(applyChange, changed);
-      dispatch(recordsChanged(after));
-
-      // A goal that a typo achieved deserves its celebration when it is achieved in earnest.
-      const celebrated = getState().preferences.celebratedGoalIds;
-      const celebratedGoalIds = celebrated.filter((id) =>
-        after.goals.some((goal) => goal.id === id && goal.data.achievedAt),
-      );
-      if (celebratedGoalIds.length < celebrated.length) {
-        await dispatch(savePreferences({ celebratedGoalIds }));
-      }
+      const { records } = getState();
+      if (records.status !== 'ready') throw new Error('The records are not open');
+      await dispatch(writeAndShow(sql, records, (await plan(records, sql)).map(checked)));
     });

@@ -9,16 +9,23 @@ import {
 
 import type { Services } from '@/lib/services';
 
+import { accountSlice, eraseBegan } from './account/accountSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { recordsSlice } from './recordsSlice';
+import { syncSlice } from './sync/syncSlice';
 import { toastsSlice } from './toastsSlice';
 
-const reducer = combineSlices(recordsSlice, preferencesSlice, toastsSlice);
+const slices = combineSlices(recordsSlice, preferencesSlice, toastsSlice, accountSlice, syncSlice);
 
-export type State = ReturnType<typeof reducer>;
+export type State = ReturnType<typeof slices>;
 export type Dispatch = ThunkDispatch<State, Services, UnknownAction>;
 export type Thunk<Result = void> = ThunkAction<Promise<Result>, State, Services, UnknownAction>;
 export type AppStore = Store<State> & { dispatch: Dispatch };
+
+/** Erasing starts every slice afresh, so a new one can't be forgotten. */
+function reducer(state: State | undefined, action: UnknownAction): State {
+  return slices(eraseBegan.match(action) ? undefined : state, action);
+}
 
 export function createStore(services: Services): AppStore {
   return configureStore({

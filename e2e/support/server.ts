@@ -10,6 +10,8 @@ export interface RunningServer {
   dataDir: string;
   /** Everything that it has printed. */
   output(): string;
+  /** Runs `request`, and returns the sign-in code that the console then prints for the address. */
+  codeFrom(email: string, request: () => Promise<unknown>): Promise<string>;
   stop(): Promise<void>;
 }
 
@@ -42,6 +44,15 @@ export async function startServer(settings: Record<string, string> = {}): Promis
     dataDir,
     pid: child.pid ?? 0,
     output: () => output,
+    async codeFrom(email, request) {
+      const seen = output.length;
+      await request();
+      for (;;) {
+        const code = output.slice(seen).split(`Sign-in code for ${email}: `)[1]?.slice(0, 6);
+        if (code?.length === 6) return code;
+        await once(child.stdout, 'data', { signal: AbortSignal.timeout(20_000) });
+      }
+    },
     async stop() {
       child.kill();
       await exited;

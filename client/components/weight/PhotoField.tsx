@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { radius } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
-import { usePhotoUri } from '@/hooks/useEntries';
+import { useEntryPhoto } from '@/hooks/useEntries';
 import type { SavedEntry } from '@/lib/database/weightEntries';
 import { discardFile } from '@/lib/device/discardFile';
 import { pickPhoto, type PhotoSource } from '@/lib/device/pickPhoto';
@@ -23,9 +23,10 @@ interface Props {
 }
 
 export function PhotoField({ entry, value, onChange }: Props): ReactElement {
-  const savedUri = usePhotoUri(entry?.photoFile ?? null);
+  const saved = useEntryPhoto(entry);
   const pickedUri = typeof value === 'object' ? value.uri : undefined;
-  const uri = value === 'keep' ? savedUri : pickedUri;
+  const uri = value === 'keep' ? saved.uri : pickedUri;
+  const awaited = value === 'keep' && saved.exists && !saved.uri;
   const [cameraDenied, setCameraDenied] = useState(false);
   const { failure, run } = useAction();
 
@@ -51,6 +52,12 @@ export function PhotoField({ entry, value, onChange }: Props): ReactElement {
             style={styles.photo}
           />
         )}
+        {awaited && (
+          <Banner
+            icon="cloud"
+            text={t(saved.failed ? 'backup.photoUnavailable' : 'backup.photoLoading')}
+          />
+        )}
         <Row wrap>
           {(['camera', 'library'] as const).map((source) => (
             <Button
@@ -71,7 +78,7 @@ export function PhotoField({ entry, value, onChange }: Props): ReactElement {
             action={{ label: t('photo.useLibrary'), onPress: () => pick('library') }}
           />
         )}
-        {uri && (
+        {(uri ?? awaited) && (
           <Button
             kind="plain"
             compact

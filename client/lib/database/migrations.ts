@@ -12,12 +12,15 @@ export const MIGRATIONS: readonly string[] = [
     syncState TEXT NOT NULL CHECK (syncState IN ('local', 'pending', 'synced')),
     data TEXT CHECK ((data IS NULL) = deleted),
     photoFile TEXT,
+    rejection TEXT,
     PRIMARY KEY (type, id)
   );
   CREATE INDEX weigh_ins ON records (
     data ->> 'takenAt', id, data ->> 'utcOffsetMin', data ->> 'weightKg'
   ) WHERE type = 'weightEntry' AND deleted = 0;
   CREATE INDEX photo_files ON records (photoFile) WHERE photoFile IS NOT NULL;
+  CREATE INDEX unsynced ON records (syncState) WHERE syncState <> 'synced';
+  CREATE TABLE device_state (name TEXT PRIMARY KEY, value TEXT NOT NULL);
   `,
 ];
 

@@ -24,16 +24,21 @@ export function savedOf<Data>({ id, updatedAt, data }: RecordRow): Saved<Data> {
   return { id, updatedAt, data: JSON.parse(data) as Data };
 }
 
-/** One statement, so the changes land together or not at all. */
+/**
+ * One statement, so the changes land together or not at all. New records are queued for the account
+ * that this device belongs to, if any; those that the user kept off the backup stay off it.
+ */
 export async function writeChanges(sql: Sql, changes: readonly Change[]): Promise<void> {
   await sql.runAsync(
     `INSERT INTO records (type, id, updatedAt, deleted, syncState, data, photoFile)
      SELECT value ->> 'type', value ->> 'id', value ->> 'updatedAt', value ->> 'data' IS NULL,
-            'local', value ->> 'data', value ->> 'photoFile'
+            iif(EXISTS (SELECT 1 FROM device_state WHERE name = 'account'), 'pending', 'local'),
+            value ->> 'data', value ->> 'photoFile'
      FROM json_each(?) WHERE true
      ON CONFLICT (type, id) DO UPDATE SET
-       updatedAt = excluded.updatedAt, deleted = excluded.deleted, syncState = excluded.syncState,
-       data = excluded.data, photoFile = excluded.photoFile`,
+       updatedAt = excluded.updatedAt, deleted = excluded.deleted, data = excluded.data,
+       photoFile = excluded.photoFile, rejection = NULL,
+       syncState = iif(syncState = 'local', 'local', 'pending')`,
     [JSON.stringify(changes)],
   );
 }

@@ -1,4 +1,4 @@
-export type StorageProblem = 'newerVersion' | 'otherTab' | 'unreadable';
+export type StorageProblem = 'newerVersion' | 'otherTab' | 'unreadable' | 'unerased';
 
 /** A reason for not opening the database that the user can act on. */
 export class StorageError extends Error {

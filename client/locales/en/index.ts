@@ -1,6 +1,7 @@
+import account from './account.json';
 import common from './common.json';
 import goals from './goals.json';
 import profile from './profile.json';
 import weight from './weight.json';
 
-export const en = { ...common, ...profile, ...weight, ...goals };
+export const en = { ...common, ...profile, ...weight, ...goals, ...account };

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { RestoreProgress } from '@/components/account/RestoreProgress';
+import { SignedOutNotice } from '@/components/account/SignedOutNotice';
 import { ActiveGoalCard } from '@/components/goals/ActiveGoalCard';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -37,6 +39,8 @@ export function HomeScreen(): ReactElement {
         />
       }
     >
+      <SignedOutNotice />
+      <RestoreProgress />
       {goal && <ActiveGoalCard goal={goal} />}
       {latest ? (
         <LatestWeightCard latest={latest} />

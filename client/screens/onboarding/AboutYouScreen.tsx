@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { RestoreProgress } from '@/components/account/RestoreProgress';
 import { ProfileFields } from '@/components/profile/ProfileFields';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -7,13 +8,14 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import { useProfileFields } from '@/hooks/useProfileFields';
-import { useAppDispatch } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { t } from '@/lib/i18n';
 import type { RouteProps } from '@/navigation/routes';
 import { saveProfile } from '@/store/profile';
 
-export function AboutYouScreen({ route }: RouteProps<'AboutYou'>): ReactElement {
+export function AboutYouScreen({ route, navigation }: RouteProps<'AboutYou'>): ReactElement {
   const dispatch = useAppDispatch();
+  const signedIn = useAppSelector((state) => state.account.token !== null);
   const fields = useProfileFields();
   const { busy, failure, run } = useAction();
 
@@ -31,9 +33,18 @@ export function AboutYouScreen({ route }: RouteProps<'AboutYou'>): ReactElement 
         <>
           {failure && <Banner tone="error" text={t('common.saveFailed')} />}
           <Button label={t('common.continue')} busy={busy} onPress={save} />
+          {!signedIn && (
+            <Button
+              kind="plain"
+              compact
+              label={t('signIn.haveAccount')}
+              onPress={() => navigation.navigate('SignIn', { intent: 'sign_in' })}
+            />
+          )}
         </>
       }
     >
+      <RestoreProgress />
       <Text color="muted">{t('profile.intro')}</Text>
       <ProfileFields state={fields} />
     </Screen>

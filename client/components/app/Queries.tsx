@@ -1,0 +1,14 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+
+// Most calls read this device, and the rest should fail at once rather than wait for a connection.
+const immediate = { networkMode: 'always', retry: false } as const;
+
+/** The query cache. It lives as long as the records are open, so erasing them empties it too. */
+export function Queries({ children }: { children: ReactNode }): ReactElement {
+  const [client] = useState(
+    () => new QueryClient({ defaultOptions: { queries: immediate, mutations: immediate } }),
+  );
+  useEffect(() => () => client.clear(), [client]);
+  return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
+}

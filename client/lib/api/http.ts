@@ -1,0 +1,32 @@
+import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
+
+import { ApiError } from './apiError';
+
+export interface Call extends Omit<AxiosRequestConfig, 'method' | 'url'> {
+  token?: string;
+}
+
+/** Makes one call to our server and returns the reply's body, or throws an `ApiError`. */
+export type Http = <Reply>(method: string, url: string, call?: Call) => Promise<Reply>;
+
+const TIMEOUT_MS = 30_000;
+
+export function createHttp(baseURL: string): Http {
+  return async <Reply>(method: string, url: string, { token, ...config }: Call = {}) => {
+    try {
+      const headers = token ? { Authorization: `Bearer ${token}` } : {};
+      const options = { baseURL, method, url, headers, timeout: TIMEOUT_MS, ...config };
+      const reply = await axios.request<Reply>(options);
+      // A hotel's sign-in page can answer any call with a 200, which must not pass for success.
+      if (String(reply.headers['content-type']).includes('text/html')) {
+        throw new ApiError(0, 'unreachable', 'Something else answered for the server');
+      }
+      return reply.data;
+    } catch (error) {
+      if (!isAxiosError<{ error?: { code: string; message: string } }>(error)) throw error;
+      const { code = error.code ?? 'failed', message = error.message } =
+        error.response?.data?.error ?? {};
+      throw new ApiError(error.response?.status ?? 0, code, message);
+    }
+  };
+}

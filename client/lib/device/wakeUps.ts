@@ -1,0 +1,8 @@
+import { addNetworkStateListener } from 'expo-network';
+import { AppState } from 'react-native';
+
+/** Calls back when the app returns to the foreground, and when the connection comes or goes. */
+export function onWakeUp(listener: () => void): void {
+  AppState.addEventListener('change', (state) => state === 'active' && listener());
+  addNetworkStateListener(listener);
+}

@@ -1,0 +1,168 @@
+import { readFileSync } from 'node:fs';
+
+import { unzipSync } from 'fflate';
+
+import { enterCode, newEmail, secondPhone, signInAtOnboarding, signUp } from './support/accounts';
+import { expect, test } from './support/app';
+import { inEveryLook } from './support/looks';
+import { sidewaysPhoto, storedPhotos } from './support/photos';
+
+async function recordSomething(app) {
+  await app.onboard({ 'Height (cm)': '175' });
+  await app.tap('Log weight');
+  await app.attach(await sidewaysPhoto(app.page));
+  await app.sees('Remove photo');
+  await app.fill({ Weight: '80', Note: 'A private note' });
+  await app.save();
+  await app.setGoal('76', '2036-01-01');
+}
+
+/** Every byte that the page's origin has stored, as text. */
+function storedText(page) {
+  return page.evaluate(async () => {
+    const read = async (handle) =>
+      handle.kind === 'file'
+        ? (await handle.getFile()).text()
+        : (await Promise.all((await Array.fromAsync(handle.values())).map(read))).join();
+    return (await read(await navigator.storage.getDirectory())) + Object.keys(localStorage);
+  });
+}
+
+test('acceptance 11: a second device gets the entries, goals and photos', async ({
+  app,
+  browser,
+  server,
+}) => {
+  await recordSomething(app);
+  const other = await secondPhone(browser, server, await signUp(app, server));
+  await other.sees('4.0 kg to lose');
+  await other.tab('Progress');
+  await other.sees('A private note', '26.1');
+  await expect(other.page.getByRole('img', { name: 'Photo', exact: true })).toBeVisible();
+  expect(await storedPhotos(other.page)).toMatchObject([{ width: 800, height: 1600 }]);
+
+  await other.page.context().setOffline(true);
+  await other.log('79');
+  await other.tab('Settings');
+  await other.sees('Waiting for connection', '1 change to upload');
+  await other.page.context().setOffline(false);
+  await other.sees(/^Backed up/);
+  await app.page.reload();
+  await app.sees('3.0 kg to lose');
+  await other.page.close();
+});
+
+test('acceptance 12: deleting the account erases both sides and tells other phones', async ({
+  app,
+  page,
+  browser,
+  server,
+}) => {
+  await recordSomething(app);
+  const email = await signUp(app, server);
+  const other = await secondPhone(browser, server, email);
+  await other.sees('4.0 kg to lose');
+  expect(await storedText(page)).toContain('A private note');
+
+  await app.tap('Delete account');
+  await app.sees(
+    `The account ${email}`,
+    '1 weight entry',
+    '1 photo',
+    '1 goal',
+    'immediate and final',
+  );
+  const download = page.waitForEvent('download');
+  await app.tap(/Download my data/);
+  const names = Object.keys(unzipSync(readFileSync(await (await download).path())));
+  expect(names).toEqual(['records.json', expect.stringMatching(/^photos\/.*jpg$/), 'weights.csv']);
+
+  await app.fill({ 'Type DELETE to confirm': 'delete' });
+  await expect(app.button('Delete account')).toBeDisabled();
+  await page.context().setOffline(true);
+  await app.fill({ 'Type DELETE to confirm': 'DELETE' });
+  await app.sees('You are offline');
+  await expect(app.button('Delete account')).toBeDisabled();
+  await page.context().setOffline(false);
+
+  await page.route('**/account', (route) => route.fulfill({ status: 500 }), { times: 1 });
+  await app.tap('Delete account');
+  await app.sees('Nothing on this device was erased', '1 weight entry');
+  await app.tap('Retry');
+  await app.sees('Before you start', 'have been deleted');
+  expect(await storedText(page)).not.toMatch(/A private note|example\.com|JFIF|session-token/);
+
+  await signInAtOnboarding(app, server, email);
+  await app.sees('Unknown user');
+  await other.page.reload();
+  await other.sees('Your account was deleted', '4.0 kg to lose');
+  await other.tap('Erase this device');
+  await other.tap('Delete all data');
+  await other.tap('Delete');
+  await other.sees('erased from this device');
+  await other.page.close();
+
+  await app.tap('Create a new, empty account');
+  await app.tap('Continue');
+  await app.sees('Log your first weight');
+});
+
+test('a deletion whose reply is lost finishes at the next launch', async ({
+  app,
+  page,
+  server,
+}) => {
+  await app.seed({ entries: [[0, 80]] });
+  await signUp(app, server);
+  await page.route('**/account', (route) => route.fetch().then(() => route.abort()));
+  await app.tap('Delete account');
+  await app.fill({ 'Type DELETE to confirm': 'DELETE' });
+  await app.tap('Delete account');
+  await app.sees('did not answer');
+  await page.reload();
+  await app.sees('have been deleted');
+});
+
+inEveryLook('the account’s screens', async ({ app, server, stop }) => {
+  const email = newEmail();
+  await app.seed({
+    entries: [
+      [-1, 81],
+      [0, 80],
+    ],
+    goals: [{ startKg: 81, targetKg: 76, start: -1, due: 90 }],
+  });
+  await app.tab('Settings');
+  await stop('settings-local');
+  await app.tap('Create account');
+  await app.tap('Send code');
+  await stop('sign-up');
+  await app.fill({ Email: email });
+  await app.tap('Send code');
+  await app.fill({ Code: '000 000' });
+  await app.tap('Create account');
+  await app.sees('wrong or has expired');
+  await stop('sign-up-code');
+  await app.tap('Use another address');
+  await enterCode(app, server, email, 'Create account');
+  await app.sees('Upload what is on this device?');
+  await stop('upload-question');
+  await app.tap('Keep on this device only');
+  await app.sees('3 records are kept on this device only', /^Backed up/);
+  await app.button('Sign out').scrollIntoViewIfNeeded();
+  await stop('settings-signed-in');
+  await app.tap('Privacy');
+  await stop('privacy');
+  await app.tap('Back');
+  await app.tap('Delete all data');
+  await app.sees('2 weight entries');
+  await stop('delete-data');
+  await app.tap('Back');
+  await app.tap('Delete account');
+  await app.sees('2 weight entries');
+  await stop('delete-account');
+  await app.fill({ 'Type DELETE to confirm': 'DELETE' });
+  await app.tap('Delete account');
+  await app.sees('have been deleted');
+  await stop('deleted');
+});
