@@ -9,8 +9,12 @@ import { CelebrationScreen } from '@/screens/goals/CelebrationScreen';
 import { GoalDetailScreen } from '@/screens/goals/GoalDetailScreen';
 import { GoalEditorScreen } from '@/screens/goals/GoalEditorScreen';
 import { GoalsScreen } from '@/screens/goals/GoalsScreen';
+import { MealPlanFormScreen } from '@/screens/meals/MealPlanFormScreen';
+import { MealPlanScreen } from '@/screens/meals/MealPlanScreen';
+import { ShoppingListScreen } from '@/screens/meals/ShoppingListScreen';
 import { AboutYouScreen } from '@/screens/onboarding/AboutYouScreen';
 import { AcceptDisclaimerScreen } from '@/screens/onboarding/AcceptDisclaimerScreen';
+import { ReportPlanScreen } from '@/screens/plans/ReportPlanScreen';
 import { DisclaimerTextScreen } from '@/screens/settings/DisclaimerTextScreen';
 import { EditProfileScreen } from '@/screens/settings/EditProfileScreen';
 import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
@@ -44,11 +48,15 @@ export function Screens(): ReactElement {
           <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
           <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
           <Stack.Screen name="DeleteData" getComponent={() => DeleteDataScreen} />
+          <Stack.Screen name="MealPlan" getComponent={() => MealPlanScreen} />
+          <Stack.Screen name="ShoppingList" getComponent={() => ShoppingListScreen} />
           <Stack.Group screenOptions={{ presentation: 'modal' }}>
             <Stack.Screen name="LogWeight" getComponent={() => LogWeightScreen} />
             <Stack.Screen name="GoalEditor" getComponent={() => GoalEditorScreen} />
             <Stack.Screen name="Celebration" getComponent={() => CelebrationScreen} />
             <Stack.Screen name="EditProfile" getComponent={() => EditProfileScreen} />
+            <Stack.Screen name="MealPlanForm" getComponent={() => MealPlanFormScreen} />
+            <Stack.Screen name="ReportPlan" getComponent={() => ReportPlanScreen} />
           </Stack.Group>
         </>
       ) : (

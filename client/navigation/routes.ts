@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { SavedEntry } from '@/lib/database/weightEntries';
 import type { Intent } from '@shared/accounts/signIn';
+import type { PlanReport } from '@shared/plans/report';
 
 export type TabRoutes = {
   Home: undefined;
@@ -27,6 +28,10 @@ export type StackRoutes = {
   SignIn: { intent: Intent };
   DeleteAccount: undefined;
   DeleteData: undefined;
+  MealPlanForm: undefined;
+  MealPlan: { planId: string };
+  ShoppingList: { planId: string };
+  ReportPlan: Pick<PlanReport, 'kind' | 'plan'>;
 };
 
 export type RouteProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

@@ -11,7 +11,7 @@ import { Touchable } from './Touchable';
 
 interface Props<Value> {
   label: string;
-  options: readonly { value: Value; icon: IconName; title: string; hint: string }[];
+  options: readonly { value: Value; icon: IconName; title: string; hint?: string }[];
   value: Value | null;
   onChange(value: Value): void;
 }
@@ -40,9 +40,11 @@ export function OptionCards<Value>({
           <IconTile name={option.icon} />
           <Stack grow>
             <Text variant="subheading">{option.title}</Text>
-            <Text variant="small" color="muted">
-              {option.hint}
-            </Text>
+            {option.hint && (
+              <Text variant="small" color="muted">
+                {option.hint}
+              </Text>
+            )}
           </Stack>
           <Icon
             name={option.value === value ? 'check-circle' : 'circle'}

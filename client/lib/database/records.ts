@@ -54,3 +54,15 @@ export async function readAll<Type extends RecordType>(
   );
   return rows.map((row) => savedOf(row));
 }
+
+export async function readOne<Type extends RecordType>(
+  sql: Sql,
+  type: Type,
+  id: string,
+): Promise<Saved<DataOf<Type>> | null> {
+  const [row] = await sql.getAllAsync<RecordRow>(
+    'SELECT id, updatedAt, data FROM records WHERE type = ? AND id = ? AND deleted = 0',
+    [type, id],
+  );
+  return row ? savedOf(row) : null;
+}

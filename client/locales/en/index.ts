@@ -1,7 +1,9 @@
 import account from './account.json';
 import common from './common.json';
 import goals from './goals.json';
+import meals from './meals.json';
+import plans from './plans.json';
 import profile from './profile.json';
 import weight from './weight.json';
 
-export const en = { ...common, ...profile, ...weight, ...goals, ...account };
+export const en = { ...common, ...profile, ...weight, ...goals, ...account, ...plans, ...meals };

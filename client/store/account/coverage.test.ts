@@ -17,6 +17,7 @@ const COVERED = {
   'lib/device/photoFolder.web.ts': ["getDirectoryHandle('photos'"],
   'lib/device/pickPhoto.ts': [],
   'lib/device/scratch.ts': ['Paths.cache, name', 'Paths.cache, EXPORTS'],
+  'lib/device/sharePdf.ts': [],
   'lib/device/tokenStore.ts': ['setItemAsync(KEY'],
   'lib/device/tokenStore.web.ts': ['localStorage.setItem(KEY'],
 };

@@ -50,15 +50,13 @@ const step = fc.tuple(
   fc.boolean(),
 );
 const contents = (phone, type) =>
-  phone
-    .rows(type)
-    .map(({ id, updatedAt, deleted, data, syncState }) => ({
-      id,
-      updatedAt,
-      deleted,
-      data,
-      syncState,
-    }));
+  phone.rows(type).map(({ id, updatedAt, deleted, data, syncState }) => ({
+    id,
+    updatedAt,
+    deleted,
+    data,
+    syncState,
+  }));
 
 it('brings three phones with wrong clocks to the latest version of everything', async () => {
   const skew = fc.constantFrom(-400 * DAY, -60_000, 0, 0, 400 * DAY);

@@ -1,0 +1,2 @@
+/** The server answered, but with nothing that the app can use. */
+export class InvalidReply extends Error {}
