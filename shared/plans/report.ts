@@ -1,0 +1,17 @@
+import { z } from 'zod';
+
+export const REPORT_KINDS = ['mealPlan', 'workoutSplit'] as const;
+export const REPORT_REASONS = ['unsafe', 'restrictions', 'quality', 'other'] as const;
+export const MAX_REPORT_COMMENT_LENGTH = 500;
+
+export const planReportSchema = z.object({
+  kind: z.enum(REPORT_KINDS),
+  reason: z.enum(REPORT_REASONS),
+  comment: z.string().max(MAX_REPORT_COMMENT_LENGTH).optional(),
+  /** Any object, since a plan that breaks its own schema is the one most worth reporting. */
+  plan: z.record(z.string(), z.unknown()),
+});
+
+export type PlanReport = z.infer<typeof planReportSchema>;
+export type ReportKind = PlanReport['kind'];
+export type ReportReason = PlanReport['reason'];
