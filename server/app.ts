@@ -1,16 +1,32 @@
 import { join } from 'node:path';
 
+import cors from 'cors';
 import express, { type Express } from 'express';
 
+import { answerError, noSuchRoute } from './middleware/errors';
+import { privateReplies } from './middleware/headers';
+import { accountRoutes } from './routes/account';
+import { authRoutes } from './routes/auth';
+import { pageRoutes } from './routes/pages';
+import { photoRoutes } from './routes/photos';
+import { syncRoutes } from './routes/sync';
 import { webApp } from './routes/webApp';
+import type { Services } from './services/services';
 
-export function createApp(): Express {
+export function createApp(services: Services): Express {
   const app = express();
   app.disable('x-powered-by');
+  app.disable('etag');
+  app.set('trust proxy', services.settings.TRUST_PROXY);
+  // Any origin may call: a request proves itself with a bearer token, never with a cookie.
+  app.use(cors({ exposedHeaders: 'Retry-After', maxAge: 7200 }), privateReplies);
+
   app.get('/health', (_request, response) => response.json({ status: 'ok', model: 'off' }));
+  app.use('/sync', syncRoutes(services));
+  app.use('/photos', photoRoutes(services));
+  app.use('/auth', authRoutes(services));
+  app.use(accountRoutes(services), pageRoutes(services));
   app.use(webApp(join(__dirname, '../dist/web')));
-  app.use((_request, response) => {
-    response.status(404).json({ error: { code: 'not_found', message: 'No such route.' } });
-  });
+  app.use(noSuchRoute, answerError);
   return app;
 }

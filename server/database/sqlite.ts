@@ -1,0 +1,38 @@
+import { appendFileSync } from 'node:fs';
+
+import Sqlite from 'better-sqlite3';
+import { Kysely, SqliteDialect } from 'kysely';
+
+import { migrate } from './migrations';
+import type { Database, Effort, Tables } from './tables';
+
+/** The most data that is rewritten while a user waits, which takes about half a second. */
+const QUICK_REWRITE_BYTES = 64 * 1024 * 1024;
+
+/**
+ * `secure_delete` zeroes a deleted row, but not its old versions in the write-ahead log, nor the
+ * copies left in a page's free space when rows were moved. Only rewriting the file removes those.
+ */
+function scrub(sqlite: Sqlite.Database, effort: Effort): boolean {
+  const read = (pragma: string): number => Number(sqlite.pragma(pragma, { simple: true }));
+  const bytesInUse = (read('page_count') - read('freelist_count')) * read('page_size');
+  const rewrites = effort === 'thorough' || bytesInUse <= QUICK_REWRITE_BYTES;
+  if (rewrites) sqlite.exec('VACUUM');
+  const blockedByAReader = read('wal_checkpoint(TRUNCATE)') !== 0;
+  return rewrites && !blockedByAReader;
+}
+
+export async function openSqlite(file: string): Promise<Database> {
+  // SQLite gives its other files the mode of this one.
+  appendFileSync(file, '', { mode: 0o600 });
+  const sqlite = new Sqlite(file);
+  sqlite.pragma('journal_mode = WAL');
+  sqlite.pragma('synchronous = FULL');
+  sqlite.pragma('secure_delete = ON');
+  sqlite.pragma('foreign_keys = ON');
+  sqlite.pragma('wal_autocheckpoint = 4000');
+  const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database: sqlite }) });
+  await migrate(db);
+  // Holding the one connection keeps the scrub out of anybody's transaction.
+  return { db, scrub: (effort) => db.connection().execute(async () => scrub(sqlite, effort)) };
+}

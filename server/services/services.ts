@@ -1,0 +1,16 @@
+import type { Database, Effort } from '../database/tables';
+import type { Settings } from '../settings';
+import type { KeyedHash } from './hashing';
+import type { Mailer } from './mailer';
+import type { PhotoStore } from './photos/photoStore';
+
+/** Everything that a service needs from outside. */
+export interface Services extends Database {
+  settings: Settings;
+  now(): number;
+  mailer: Mailer;
+  photoStore: PhotoStore;
+  keyedHash: KeyedHash;
+  /** Carries out the queued photo removals and scrubs. What fails stays queued; it never throws. */
+  cleanUp(effort?: Effort): Promise<void>;
+}
