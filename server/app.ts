@@ -6,6 +6,7 @@ import express, { type Express } from 'express';
 import { answerError, noSuchRoute } from './middleware/errors';
 import { privateReplies } from './middleware/headers';
 import { accountRoutes } from './routes/account';
+import { aiRoutes } from './routes/ai';
 import { authRoutes } from './routes/auth';
 import { pageRoutes } from './routes/pages';
 import { photoRoutes } from './routes/photos';
@@ -25,6 +26,7 @@ export function createApp(services: Services): Express {
   app.use('/sync', syncRoutes(services));
   app.use('/photos', photoRoutes(services));
   app.use('/auth', authRoutes(services));
+  app.use('/ai', aiRoutes(services));
   app.use(accountRoutes(services), pageRoutes(services));
   app.use(webApp(join(__dirname, '../dist/web')));
   app.use(noSuchRoute, answerError);

@@ -69,9 +69,23 @@ async function createAccountsAndBackup({ schema }: Kysely<unknown>): Promise<voi
   for (const step of steps) await step.ifNotExists().execute();
 }
 
+async function createPlanReports({ schema }: Kysely<unknown>): Promise<void> {
+  await schema
+    .createTable('plan_reports')
+    .addColumn('id', 'integer', primary)
+    .addColumn('month', 'text', required)
+    .addColumn('kind', 'text', required)
+    .addColumn('reason', 'text', required)
+    .addColumn('comment', 'text')
+    .addColumn('plan', 'text', required)
+    .ifNotExists()
+    .execute();
+}
+
 /** Run in the order of their names. Add to the list; never change one that has shipped. */
 const MIGRATIONS: Record<string, Migration> = {
   '001 accounts and backup': { up: createAccountsAndBackup },
+  '002 plan reports': { up: createPlanReports },
 };
 
 export async function migrate(db: Db): Promise<void> {

@@ -1,5 +1,6 @@
-import type { Kysely } from 'kysely';
+import type { Generated, Kysely } from 'kysely';
 
+import type { ReportKind, ReportReason } from '@shared/plans/report';
 import type { RecordType } from '@shared/records/types';
 
 /** Times are milliseconds since 1970. */
@@ -34,6 +35,15 @@ export interface Tables {
   /** A row means that deleted data may still be readable in the database's own files. */
   pending_scrubs: { id: string };
   quota_counters: { subject_hash: string; quota: string; used: number; expires_at: number };
+  /** Nothing here may lead back to a person. `plan` is JSON. */
+  plan_reports: {
+    id: Generated<number>;
+    month: string;
+    kind: ReportKind;
+    reason: ReportReason;
+    comment: string | null;
+    plan: string;
+  };
 }
 
 /** The database or a transaction on it. */

@@ -9,6 +9,7 @@ const STATUSES = {
   already_uploaded: 409,
   too_large: 413,
   unsupported_type: 415,
+  no_plan: 422,
   rate_limited: 429,
   internal: 500,
   mail_unavailable: 503,

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const REPORT_KINDS = ['mealPlan', 'workoutSplit'] as const;
 export const REPORT_REASONS = ['unsafe', 'restrictions', 'quality', 'other'] as const;

@@ -1,0 +1,41 @@
+import { Router } from 'express';
+
+import { type MealPlan, redoDayRequestSchema, swapMealRequestSchema } from '@shared/meals/mealPlan';
+import { mealPlanRequestSchema } from '@shared/meals/request';
+import { planReportSchema } from '@shared/plans/report';
+
+import { dailyQuota, withSeed } from '../middleware/generation';
+import { checked, jsonBody } from '../middleware/input';
+import { generateMealPlan, type MealPlanResult, redoDay, swapMeal } from '../services/mealPlans';
+import { saveReport } from '../services/planReports';
+import { Refusal } from '../services/refusal';
+import type { Services } from '../services/services';
+
+function planOf(result: MealPlanResult): MealPlan {
+  if (!result.ok) throw new Refusal('no_plan', result.message);
+  return result.plan;
+}
+
+export function aiRoutes(services: Services): Router {
+  const newPlans = dailyQuota(services, 'new plans', 60);
+  const revisions = dailyQuota(services, 'plan revisions', 600);
+  const reports = dailyQuota(services, 'plan reports', 10);
+  const planBody = jsonBody('160kb');
+
+  return Router()
+    .post('/meal-plan', newPlans, jsonBody(), (request, response) => {
+      response.json(
+        planOf(generateMealPlan(withSeed(checked(mealPlanRequestSchema, request.body)))),
+      );
+    })
+    .post('/meal-plan/swap', revisions, planBody, (request, response) => {
+      response.json(planOf(swapMeal(withSeed(checked(swapMealRequestSchema, request.body)))));
+    })
+    .post('/meal-plan/redo-day', revisions, planBody, (request, response) => {
+      response.json(planOf(redoDay(withSeed(checked(redoDayRequestSchema, request.body)))));
+    })
+    .post('/reports', reports, planBody, async (request, response) => {
+      await saveReport(services, checked(planReportSchema, request.body));
+      response.sendStatus(204);
+    });
+}
