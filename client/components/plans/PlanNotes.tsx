@@ -47,11 +47,6 @@ export function PlanNotes({
                   <Text variant="small">{line}</Text>
                 </Row>
               ))}
-              {name === 'notUnderstood' && (
-                <Text variant="caption" color="muted">
-                  {t('plan.notUnderstoodHint')}
-                </Text>
-              )}
             </Stack>
           ))}
         </Card>

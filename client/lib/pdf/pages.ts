@@ -9,7 +9,7 @@ import { t } from '../i18n';
 // Sizes are shares of the page's width (cqw), since each print engine scales pixels differently.
 // The box is a little shorter than Letter, and so fits A4 too.
 const LINE = 2.2;
-const LINES_A_PAGE = 45;
+const LINES_A_PAGE = 47;
 
 /** Markup that is never split between pages, and the most lines that it can take. */
 export interface Block {
@@ -28,7 +28,7 @@ export interface Chapter {
 export function linesOf(text: string, widthCqw: number): number {
   const length = text.length + text.replace(/[\u0020-\u00ff]/g, '').length;
   const capitals = text.replace(/[^A-Z@%]/g, '').length;
-  return Math.max(1, Math.ceil(((length + capitals * 0.7) * 0.9) / widthCqw));
+  return Math.max(1, Math.ceil(((length + capitals * 0.7) * 0.82) / widthCqw));
 }
 
 function paginate(blocks: readonly Block[]): Block[][] {

@@ -55,6 +55,13 @@ export function DeleteAccountScreen({ navigation }: RouteProps<'DeleteAccount'>)
           ) : (
             !online && <Banner icon="wifi-off" text={t('deleteAccount.offline')} />
           )}
+          <TextField
+            label={t('deleteAccount.confirm', { word: DELETE_WORD })}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            value={typed}
+            onChangeText={setTyped}
+          />
           <Button
             kind="danger"
             label={t(failure ? 'deleteAccount.retry' : 'deleteAccount.title')}
@@ -71,13 +78,6 @@ export function DeleteAccountScreen({ navigation }: RouteProps<'DeleteAccount'>)
         {t('deleteAccount.otherPhones')}
       </Text>
       <DownloadData />
-      <TextField
-        label={t('deleteAccount.confirm', { word: DELETE_WORD })}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        value={typed}
-        onChangeText={setTyped}
-      />
     </Screen>
   );
 }

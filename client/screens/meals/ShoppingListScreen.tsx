@@ -42,15 +42,14 @@ export function ShoppingListScreen({
         sections={sections}
         extraData={basket}
         keyExtractor={({ food }) => food}
-        initialNumToRender={16}
+        initialNumToRender={20}
         stickySectionHeadersEnabled={false}
-        contentContainerStyle={screenStyles.content}
+        contentContainerStyle={[screenStyles.content, { gap: 0 }]}
         ListHeaderComponent={read.isError ? <ReadFailure of={read} /> : <DisclaimerBanner />}
         renderSectionHeader={({ section }) => <SectionLabel>{section.key}</SectionLabel>}
         renderItem={({ item: { food, amount } }) => (
           <CheckRow
-            label={food}
-            hint={amount}
+            label={`${food}: ${amount}`}
             checked={ticked.includes(food)}
             onChange={(checked) => tick(food, checked)}
           />

@@ -37,7 +37,7 @@ const ACTIONS = {
   removeGoal: (phone, pick) => phone.run(deleteGoal(goalOf(phone, pick))),
   sync: (phone) => phone.run(syncNow()),
   syncAgain: (phone) => phone.run(syncNow()),
-  offline: syncWith(/sync/, faults.offline),
+  offline: syncWith(/ \/sync/, faults.offline),
   lostPush: syncWith(/push/, faults.lostReply),
   lostUpload: syncWith(/^PUT/, faults.lostReply),
   restart: (phone) => phone.launch(),

@@ -158,7 +158,7 @@ it('syncs by itself after a save, and retries with growing delays until it gets 
   expect([1, 2, 3, 30].map(retryDelay)).toEqual([1000, 2000, 4000, 150_000]);
   const [phone] = await twoPhones();
   startAutoSync(phone.store);
-  const mend = breakCalls(phone, /sync/, faults.offline);
+  const mend = breakCalls(phone, / \/sync/, faults.offline);
   await log(phone, 80);
   await expect.poll(() => phone.state().sync.outcome, { timeout: 20_000 }).toBe('waiting');
   mend();
