@@ -25,7 +25,7 @@ function scrub(sqlite: Sqlite.Database, effort: Effort): boolean {
 export async function openSqlite(file: string): Promise<Database> {
   // SQLite gives its other files the mode of this one.
   appendFileSync(file, '', { mode: 0o600 });
-  const sqlite = new Sqlite(file);
+  const sqlite = new Sqlite(file, { timeout: 1000 });
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('secure_delete = ON');

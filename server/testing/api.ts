@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import request from 'supertest';
 
@@ -47,6 +48,8 @@ export const verify = (server, email, intent = 'sign_up', code = server.lastCode
 /** The API as one signed-in device sees it. `server` needs only `url` and `lastCode`. */
 export async function signUp(server, email = `${randomUUID()}@example.com`) {
   await askForCode(server, email).expect(204);
+  // A server in another process prints its code, which can arrive after the reply.
+  for (let tries = 0; tries < 500 && !server.lastCode(email); tries++) await sleep(10);
   const { token, userId } = (await verify(server, email).expect(200)).body;
   const call = (method, path) => request(server.url)[method](path).auth(token, { type: 'bearer' });
   const user = {

@@ -22,6 +22,8 @@ async function removeQueuedPhotos(db: Db, photoStore: PhotoStore): Promise<void>
 async function scrubIfRequested({ db, scrub }: Database, effort: Effort): Promise<void> {
   const requests = await db.selectFrom('pending_scrubs').select('id').execute();
   if (requests.length === 0 || !(await scrub(effort))) return;
+  // Keys still queued would linger in the files once struck off, so the request must stand.
+  if (await db.selectFrom('photo_removals').select('key').limit(1).executeTakeFirst()) return;
   for (const ids of chunksOf(requests.map(({ id }) => id))) {
     await db.deleteFrom('pending_scrubs').where('id', 'in', ids).execute();
   }

@@ -2,10 +2,15 @@ import { sql } from 'kysely';
 
 import type { Db } from '../../database/tables';
 import { lockUser, setCursor, type User } from '../accounts/users';
+import { HOUR } from '../durations';
 import { disownAllPhotos } from '../photos/removal';
+import { type Quota, spendQuota } from '../quotas';
 import { accountDeleted } from '../refusal';
 import type { Services } from '../services';
 import { requestScrub } from './cleanup';
+
+// Each one rewrites the database file, which every other user waits for.
+const BACKUP_DELETIONS: Quota = { name: 'backup deletions by user', limit: 10, windowMs: HOUR };
 
 async function buryRecords(transaction: Db, user: User, now: number): Promise<void> {
   const live = sql<boolean>`user_id = ${user.id} and json is not null`;
@@ -36,6 +41,7 @@ export async function deleteBackup(services: Services, userId: string): Promise<
   await services.db.transaction().execute(async (transaction) => {
     const user = await lockUser(transaction, userId);
     if (!user) throw accountDeleted();
+    await spendQuota(services, BACKUP_DELETIONS, userId, transaction);
     await buryRecords(transaction, user, services.now());
     await disownAllPhotos(transaction, userId);
     await requestScrub(transaction);

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Db, Tables } from '../../database/tables';
 import { lockUser } from '../accounts/users';
+import { requestScrub } from '../deletion/cleanup';
 import { DAY } from '../durations';
 import { type Quota, spendQuota } from '../quotas';
 import { accountDeleted, Refusal } from '../refusal';
@@ -71,6 +72,7 @@ export async function savePhoto(services: Services, key: string, bytes: Buffer):
     // A deletion may have passed over this key while its file was being written, whole or in part.
     if (!(await findPhoto(db, key))) {
       await queueRemovals(db, [key]);
+      await requestScrub(db);
       await services.cleanUp();
       throw invalidUrl();
     }
