@@ -110,3 +110,25 @@ test('someone who may be under 18 is cautioned and offered no pace', async ({ ap
   await app.save();
   await app.sees('5.0 kg to lose');
 });
+
+test('a target moved past the start offers a restart, and Space works the choices', async ({
+  app,
+  page,
+}) => {
+  await app.seed({
+    entries: [[0, 83]],
+    goals: [{ startKg: 80, targetKg: 76, start: -60, due: 60 }],
+  });
+  await app.tap(/to lose/);
+  await app.tap('Edit');
+  await app.fill({ 'Target weight': '81' });
+  await app.sees('on the other side of your start of 80.0 kg');
+  await app.tap('Restart from today');
+  const restart = page.getByRole('checkbox', { name: /Restart from today/ });
+  await restart.press('Space');
+  await expect(restart).not.toBeChecked();
+  await restart.press('Space');
+  await page.getByRole('radio', { name: /Steady/ }).press('Space');
+  await app.save();
+  await app.sees('2.0 kg to lose', 'Start 83.0 kg', '28 days left');
+});

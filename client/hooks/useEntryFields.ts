@@ -1,8 +1,10 @@
 import { useState } from 'react';
+import { useStore } from 'react-redux';
 
 import type { SavedEntry } from '@/lib/database/weightEntries';
 import { weightMessage, weightText } from '@/lib/format';
 import { t } from '@/lib/i18n';
+import type { State } from '@/store/store';
 import type { EntryDraft, PhotoEdit } from '@/store/weightEntries';
 import { dayAt, localOffsetAt, wallClockAt, type WallClock } from '@shared/days';
 import { NOTE_MAX_LENGTH } from '@shared/limits';
@@ -11,7 +13,7 @@ import { parseTakenAt, type Moment } from '@shared/weight/takenAt';
 import { parseWeight } from '@shared/weight/units';
 
 import { useFields, type Fields } from './useFields';
-import { useHistory, useUnit } from './useStore';
+import { useUnit } from './useStore';
 
 interface Typed extends WallClock {
   weight: string;
@@ -40,14 +42,17 @@ function thisMoment(): Moment {
 
 export function useEntryFields(entry?: SavedEntry): EntryFields {
   const unit = useUnit();
-  const history = useHistory();
+  // Read without subscribing, or a save would render the form again just before it closes.
+  const store = useStore<State>();
   const [opened] = useState(thisMoment);
   const original = entry && {
     time: Date.parse(entry.data.takenAt),
     utcOffsetMin: entry.data.utcOffsetMin,
   };
   const shown = original ?? opened;
-  const startKg = entry?.data.weightKg ?? history.at(-1)?.kg;
+  const [startKg] = useState(
+    () => entry?.data.weightKg ?? store.getState().records.history.at(-1)?.kg,
+  );
   const fields = useFields<Typed>({
     ...wallClockAt(shown.time, shown.utcOffsetMin),
     weight: weightText(startKg, unit),
@@ -78,6 +83,7 @@ export function useEntryFields(entry?: SavedEntry): EntryFields {
     const { time, utcOffsetMin } = taken.value;
     const candidate = { id: '', time, day: dayAt(time, utcOffsetMin), kg: weight.value };
     const confirmedBefore = weight.value === entry?.data.weightKg && time === original?.time;
+    const { history } = store.getState().records;
     const others = entry ? withoutWeighIn(history, entry.id) : history;
     return {
       draft: { weightKg: weight.value, taken: taken.value, note: note || null },

@@ -5,6 +5,7 @@ import { t } from '@/lib/i18n';
 import type { GoalDraft } from '@/store/goals';
 import { dateOfDay, type Day } from '@shared/days';
 import { parseTargetDate, type GoalQuestion } from '@shared/goals/advice';
+import { directionOf } from '@shared/goals/course';
 import { achievedAtOf } from '@shared/goals/settle';
 import { GOAL_MAX_YEARS } from '@shared/limits';
 import type { Goal } from '@shared/records/types';
@@ -35,6 +36,8 @@ interface GoalFields extends Fields<Typed> {
   keptStartKg: number | null;
   /** Whether a weigh-in since the kept start has reached the typed target. */
   alreadyReached: boolean;
+  /** Whether the typed target lies on the other side of the kept start. */
+  turnedAround: boolean;
   /** The goal as typed, or null after showing what is wrong with it. */
   submit(): GoalDraft | null;
 }
@@ -75,6 +78,9 @@ export function useGoalFields(edited: Goal | undefined, hold: boolean): GoalFiel
   return {
     ...fields,
     alreadyReached,
+    turnedAround: Boolean(
+      kept && target.ok && directionOf(kept) * directionOf({ ...kept, targetKg: target.value }) < 0,
+    ),
     asksCurrent: knownKg === undefined,
     keptStartKg: kept?.startKg ?? null,
     targetDay: date.ok ? date.value : null,

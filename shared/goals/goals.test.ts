@@ -22,6 +22,12 @@ const weight = fc.integer({ min: 441, max: 4000 }).map((tenths) => tenths / 10);
 const anyUnit = fc.constantFrom('kg', 'lb');
 
 describe('remaining weight', () => {
+  it('judges a hold in pounds on the figures shown', () => {
+    const goal = goalOf(toKg(150, 'lb'), toKg(150, 'lb'));
+    const stateAt = (lb) => statusOf(goal, historyOf([0, toKg(lb, 'lb')]), 'lb').state;
+    expect([152.2, 152.3, 147.7].map(stateAt)).toEqual(['holding', 'aboveHold', 'belowHold']);
+  });
+
   it('reads a loss', () => {
     expect(statusOf(goalOf(80, 76), historyOf([0, 80]))).toMatchObject({
       kind: 'lose',

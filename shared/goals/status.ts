@@ -102,13 +102,18 @@ function stateOf(
   figures: Omit<GoalStatus, 'state'>,
   history: History,
   today: Day,
+  unit: Unit,
 ): GoalState {
   if (figures.result) return 'achieved';
   if (figures.daysLeft <= 0) return 'due';
   if ((figures.daysSinceWeighIn ?? Infinity) >= AVERAGE_DAYS) return 'noRecentWeighIn';
   if (figures.kind === 'hold') {
-    const offKg = roundToTenth((figures.averageKg ?? figures.latestKg) - goal.targetKg);
-    return Math.abs(offKg) <= HOLD_BAND_KG ? 'holding' : offKg > 0 ? 'aboveHold' : 'belowHold';
+    const off = displayedChange(goal.targetKg, figures.averageKg ?? figures.latestKg, unit);
+    return Math.abs(off) <= displayed(HOLD_BAND_KG, unit)
+      ? 'holding'
+      : off > 0
+        ? 'aboveHold'
+        : 'belowHold';
   }
   if (figures.remaining === 0) return 'unconfirmed';
   if (isOnPlateau(goal, history, today)) return 'plateau';
@@ -157,5 +162,5 @@ export function goalStatus(goal: Goal, history: History, today: Day, unit: Unit)
     milestones: milestonesOf(goal, { history, trend, today, unit }),
     result,
   };
-  return { ...figures, state: stateOf(goal, figures, history, today) };
+  return { ...figures, state: stateOf(goal, figures, history, today, unit) };
 }

@@ -4,6 +4,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { radius, space } from '@/constants/theme';
 import { paletteStyles } from '@/hooks/usePalette';
 
+import { InTurn } from './Stagger';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -29,12 +30,16 @@ export function Card({ title, edged, onPress, style, children }: Props): ReactEl
       {children}
     </>
   );
-  return onPress ? (
-    <Touchable role="button" onPress={() => onPress()} style={cardStyle}>
-      {content}
-    </Touchable>
-  ) : (
-    <View style={cardStyle}>{content}</View>
+  return (
+    <InTurn>
+      {onPress ? (
+        <Touchable role="button" onPress={() => onPress()} style={cardStyle}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={cardStyle}>{content}</View>
+      )}
+    </InTurn>
   );
 }
 

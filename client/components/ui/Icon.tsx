@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
 import { fonts, radius, size as sizes, type ColorName } from '@/constants/theme';
-import { paletteStyles, usePalette } from '@/hooks/usePalette';
+import { useInk } from '@/hooks/useInk';
+import { paletteStyles } from '@/hooks/usePalette';
 
 export type IconName = keyof typeof glyphs;
 
@@ -15,13 +16,14 @@ interface Props {
 
 /** A Feather icon. It is decoration: the control or text beside it carries the meaning. */
 export function Icon({ name, size = 20, color = 'accent' }: Props): ReactElement {
-  const palette = usePalette();
+  const styles = useStyles();
+  const ink = useInk();
   return (
     <Text
       aria-hidden
       allowFontScaling={false}
       selectable={false}
-      style={{ fontFamily: fonts.icons, fontSize: size, lineHeight: size, color: palette[color] }}
+      style={[styles.glyph, ink[color], { fontSize: size, lineHeight: size }]}
     >
       {String.fromCodePoint(glyphs[name])}
     </Text>
@@ -38,6 +40,7 @@ export function IconTile({ name, size = sizes.tile, color = 'accent' }: Props): 
 }
 
 const useStyles = paletteStyles((palette) => ({
+  glyph: { fontFamily: fonts.icons },
   tile: {
     alignItems: 'center',
     justifyContent: 'center',

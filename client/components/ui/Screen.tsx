@@ -7,8 +7,8 @@ import { paletteStyles } from '@/hooks/usePalette';
 import { t } from '@/lib/i18n';
 
 import { IconButton } from './Button';
-import { FadeIn } from './FadeIn';
 import { KeyboardFrame } from './KeyboardFrame';
+import { Stagger } from './Stagger';
 import { Text } from './Text';
 
 export interface ScreenProps {
@@ -41,9 +41,9 @@ export function Screen(props: ScreenProps): ReactElement {
     </View>
   ) : null;
   const content = (
-    <FadeIn style={[screenStyles.content, !footer && { marginBottom: bottomInset }]}>
-      {children}
-    </FadeIn>
+    <View style={[screenStyles.content, !footer && { marginBottom: bottomInset }]}>
+      <Stagger>{children}</Stagger>
+    </View>
   );
 
   return (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import { typeScale, type ColorName } from '@/constants/theme';
-import { usePalette } from '@/hooks/usePalette';
+import { useInk } from '@/hooks/useInk';
 
 interface Props extends TextProps {
   variant?: keyof typeof typeScale;
@@ -20,20 +20,14 @@ export function Text({
   style,
   ...rest
 }: Props): ReactElement {
-  const palette = usePalette();
+  const ink = useInk();
   return (
     <NativeText
       // Large type is legible already, and at full scale its words no longer fit a line.
       maxFontSizeMultiplier={variant === 'display' || variant === 'title' ? 1.4 : undefined}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}
-      style={[
-        styles.base,
-        styles[variant],
-        centered && styles.centered,
-        { color: palette[color] },
-        style,
-      ]}
+      style={[styles.base, styles[variant], centered && styles.centered, ink[color], style]}
     />
   );
 }

@@ -1,7 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import {
   Animated,
-  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -10,18 +9,19 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { motion } from '@/constants/motion';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-interface Props extends Omit<PressableProps, 'style' | 'children' | 'role'> {
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'role'> {
   role: Role;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** The base of every control: it must have a role, and it shows that it was pressed. */
-export function Touchable({ style, disabled, ...rest }: Props): ReactElement {
+export function Touchable({ style, disabled, ...rest }: TouchableProps): ReactElement {
   const [press] = useState(() => new Animated.Value(0));
   const reducedMotion = useReducedMotion();
   const springTo = (toValue: number): void =>
@@ -31,13 +31,13 @@ export function Touchable({ style, disabled, ...rest }: Props): ReactElement {
       bounciness: 0,
       // Otherwise lists would wait for the spring before drawing more rows.
       isInteraction: false,
-      useNativeDriver: Platform.OS !== 'web',
+      useNativeDriver: true,
     }).start();
   const pressedTo = (value: number): Animated.AnimatedInterpolation<number> =>
     press.interpolate({ inputRange: [0, 1], outputRange: [1, value] });
   const feedback = reducedMotion
-    ? { opacity: pressedTo(0.7) }
-    : { transform: [{ scale: pressedTo(0.97) }] };
+    ? { opacity: pressedTo(motion.pressedOpacity) }
+    : { transform: [{ scale: pressedTo(motion.pressedScale) }] };
 
   return (
     <AnimatedPressable
@@ -50,4 +50,4 @@ export function Touchable({ style, disabled, ...rest }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ disabled: { opacity: 0.45 } });
+const styles = StyleSheet.create({ disabled: { opacity: motion.disabledOpacity } });

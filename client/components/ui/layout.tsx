@@ -12,7 +12,7 @@ interface Props extends ViewProps {
 }
 
 export function Stack({ gap = 'xs', grow, style, ...rest }: Props): ReactElement {
-  return <View {...rest} style={[{ gap: space[gap] }, grow && styles.grow, style]} />;
+  return <View {...rest} style={[gaps[gap], grow && styles.grow, style]} />;
 }
 
 interface RowProps extends Props {
@@ -33,6 +33,10 @@ export function SectionLabel({ children }: { children: string }): ReactElement {
     </Text>
   );
 }
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },

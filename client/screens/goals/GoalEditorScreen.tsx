@@ -88,6 +88,13 @@ export function GoalEditorScreen({ route, navigation }: RouteProps<'GoalEditor'>
           .join(' ')}
         error={errors.target}
       />
+      {fields.turnedAround && keptStartKg !== null && (
+        <Banner
+          icon="alert-triangle"
+          text={t('editor.turnedAround', { weight: formatWeight(keptStartKg, unit) })}
+          action={{ label: t('editor.restart'), onPress: () => setter('restart')(true) }}
+        />
+      )}
       {open && <PaceChoice question={open} targetDay={targetDay} onChoose={chooseDay} />}
       <DateField
         mode="date"
@@ -107,7 +114,9 @@ export function GoalEditorScreen({ route, navigation }: RouteProps<'GoalEditor'>
           <GoalCautions question={open} targetDay={targetDay} onChoose={chooseDay} />
         </>
       )}
-      {fields.alreadyReached && <Banner icon="award" text={t('editor.alreadyReached')} />}
+      {fields.alreadyReached && !fields.turnedAround && (
+        <Banner icon="award" text={t('editor.alreadyReached')} />
+      )}
       {edited && (
         <CheckRow
           label={t('editor.restart')}

@@ -1,0 +1,9 @@
+export const motion = {
+  pressedScale: 0.97,
+  /** Shown in place of the scale under reduce-motion. */
+  pressedOpacity: 0.7,
+  disabledOpacity: 0.45,
+  fadeMs: 160,
+  /** Between one card's fade and the next. */
+  staggerMs: 60,
+};
