@@ -63,6 +63,7 @@ export function drive(page, url) {
 
 export const test = base.extend({
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads fixture names from the pattern
     async ({}, provide) => {
       const server = await startServer({ RATE_LIMIT_SCALE: '100' });
       await provide(server);
