@@ -87,41 +87,6 @@ export const ARMS_EXERCISES: readonly Exercise[] = [
         ],
       },
       {
-        id: 'spider-curl',
-        name: 'Spider Curl',
-        equipment: ['dumbbells', 'bench'],
-        level: 'intermediate',
-        stresses: ['shoulder'],
-        steps: [
-          'Lie chest down on an incline bench with your arms straight below you.',
-          'Curl the dumbbells toward your face.',
-          'Lower with your upper arms still.',
-        ],
-      },
-      {
-        id: 'zottman-curl',
-        name: 'Zottman Curl',
-        equipment: ['dumbbells'],
-        level: 'intermediate',
-        steps: [
-          'Curl the dumbbells with palms up.',
-          'Turn your palms down at the top.',
-          'Lower slowly, then turn them up again.',
-        ],
-      },
-      {
-        id: 'drag-curl',
-        name: 'Drag Curl',
-        equipment: ['barbell'],
-        level: 'intermediate',
-        stresses: ['shoulder'],
-        steps: [
-          'Hold the bar against your thighs, palms forward.',
-          'Slide it up your body by drawing your elbows back.',
-          'Slide it down the same way.',
-        ],
-      },
-      {
         id: 'cable-curl',
         name: 'Cable Curl',
         equipment: ['cable'],
@@ -355,18 +320,6 @@ export const ARMS_EXERCISES: readonly Exercise[] = [
         ],
       },
       {
-        id: 'tate-press',
-        name: 'Tate Press',
-        equipment: ['dumbbells', 'bench'],
-        level: 'advanced',
-        stresses: ['shoulder'],
-        steps: [
-          'Lie on the bench with the dumbbells up and elbows pointing out.',
-          'Fold them inward to your chest.',
-          'Extend without moving your upper arms.',
-        ],
-      },
-      {
         id: 'machine-triceps-extension',
         name: 'Machine Triceps Extension',
         equipment: ['machine'],
@@ -467,14 +420,18 @@ export const ARMS_EXERCISES: readonly Exercise[] = [
     ],
   ),
   ...family(
-    { muscleGroup: 'forearms', secondaryMuscles: [], pattern: 'grip', stresses: ['wrist'] },
+    {
+      muscleGroup: 'forearms',
+      secondaryMuscles: [],
+      pattern: 'grip',
+      stresses: ['elbow', 'wrist'],
+    },
     [
       {
         id: 'dumbbell-wrist-curl',
         name: 'Dumbbell Wrist Curl',
         equipment: ['dumbbells'],
         level: 'beginner',
-        stresses: ['elbow'],
         steps: [
           'Sit with your forearms on your thighs, palms up.',
           'Curl the dumbbells using only your wrists.',
@@ -487,7 +444,6 @@ export const ARMS_EXERCISES: readonly Exercise[] = [
         otherNames: ['Reverse Wrist Curl'],
         equipment: ['dumbbells'],
         level: 'beginner',
-        stresses: ['elbow'],
         steps: [
           'Rest your forearms on your thighs, palms down.',
           'Lift the backs of your hands.',
@@ -499,24 +455,10 @@ export const ARMS_EXERCISES: readonly Exercise[] = [
         name: 'Reverse Barbell Curl',
         equipment: ['barbell'],
         level: 'intermediate',
-        stresses: ['elbow'],
         steps: [
           'Hold the bar with your palms down.',
           'Curl it with your wrists straight.',
           'Lower with your elbows at your sides.',
-        ],
-      },
-      {
-        id: 'dumbbell-forearm-rotation',
-        name: 'Dumbbell Forearm Rotation',
-        equipment: ['dumbbells'],
-        level: 'beginner',
-        perSide: true,
-        stresses: ['elbow'],
-        steps: [
-          'Hold a light dumbbell by one end with your forearm on your thigh.',
-          'Turn your palm slowly up.',
-          'Turn it slowly down.',
         ],
       },
       {
@@ -525,7 +467,6 @@ export const ARMS_EXERCISES: readonly Exercise[] = [
         equipment: ['barbell'],
         level: 'intermediate',
         measure: 'seconds',
-        stresses: ['elbow'],
         steps: [
           'Pinch a smooth plate between fingers and thumb in each hand.',
           'Stand tall with the plates clear of your feet.',
@@ -538,7 +479,7 @@ export const ARMS_EXERCISES: readonly Exercise[] = [
         equipment: ['pull_up_bar'],
         level: 'beginner',
         measure: 'seconds',
-        stresses: ['shoulder', 'elbow', 'overhead', 'hanging'],
+        stresses: ['shoulder', 'overhead', 'hanging'],
         steps: [
           'Grip the bar at shoulder width.',
           'Lift your feet and hang from straight arms.',
@@ -546,21 +487,10 @@ export const ARMS_EXERCISES: readonly Exercise[] = [
         ],
       },
       {
-        id: 'fist-clench-and-spread',
-        name: 'Fist Clench and Spread',
-        level: 'beginner',
-        measure: 'seconds',
-        steps: [
-          'Hold your hands in front of you.',
-          'Make tight fists.',
-          'Spread your fingers wide, and keep alternating quickly.',
-        ],
-      },
-      {
         id: 'kneeling-palm-raise',
         name: 'Kneeling Palm Raise',
         level: 'intermediate',
-        stresses: ['shoulder', 'elbow', 'knee', 'kneeling', 'floor'],
+        stresses: ['shoulder', 'knee', 'kneeling', 'floor'],
         steps: [
           'Start on all fours with your fingers spread.',
           'Lift your palms while your fingers stay down.',
@@ -572,7 +502,7 @@ export const ARMS_EXERCISES: readonly Exercise[] = [
         name: 'Fingertip Plank',
         level: 'advanced',
         measure: 'seconds',
-        stresses: ['shoulder', 'elbow', 'floor', 'plank'],
+        stresses: ['shoulder', 'floor', 'plank'],
         steps: [
           'Set your fingertips on the floor under your shoulders.',
           'Step back into a high plank with your fingers arched.',

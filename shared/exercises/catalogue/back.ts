@@ -51,19 +51,6 @@ export const BACK_EXERCISES: readonly Exercise[] = [
         ],
       },
       {
-        id: 'meadows-row',
-        name: 'Meadows Row',
-        equipment: ['landmine'],
-        level: 'advanced',
-        perSide: true,
-        stresses: ['elbow', 'wrist', 'lower_back', 'bending', 'row'],
-        steps: [
-          "Stand side-on to the bar's end in a split stance and grip it overhand.",
-          'Drive your elbow up and out.',
-          'Lower until your shoulder blade stretches forward.',
-        ],
-      },
-      {
         id: 'one-arm-dumbbell-row',
         name: 'One-Arm Dumbbell Row',
         otherNames: ['Single-Arm Row'],
@@ -106,19 +93,6 @@ export const BACK_EXERCISES: readonly Exercise[] = [
         ],
       },
       {
-        id: 'seal-row',
-        name: 'Seal Row',
-        equipment: ['barbell', 'bench'],
-        onlyAt: ['gym'],
-        level: 'intermediate',
-        stresses: ['elbow', 'wrist', 'row'],
-        steps: [
-          'Lie face down on a raised flat bench over the bar.',
-          'Pull the bar to the underside of the bench.',
-          'Lower to straight arms with your legs relaxed.',
-        ],
-      },
-      {
         id: 'renegade-row',
         name: 'Renegade Row',
         otherNames: ['Plank Row'],
@@ -144,18 +118,6 @@ export const BACK_EXERCISES: readonly Exercise[] = [
           'Take a split stance and rest one forearm on your front thigh.',
           'Pull the kettlebell to your hip with the other arm.',
           'Lower it toward your front foot.',
-        ],
-      },
-      {
-        id: 'gorilla-row',
-        name: 'Gorilla Row',
-        equipment: ['kettlebell'],
-        level: 'intermediate',
-        stresses: ['elbow', 'wrist', 'lower_back', 'hip', 'bending', 'row'],
-        steps: [
-          'Hinge in a wide stance over two kettlebells.',
-          'Row one while pushing the other into the ground.',
-          'Change arms each rep.',
         ],
       },
       {
@@ -434,33 +396,6 @@ export const BACK_EXERCISES: readonly Exercise[] = [
         ],
       },
       {
-        id: 'archer-pull-up',
-        name: 'Archer Pull-Up',
-        equipment: ['pull_up_bar'],
-        level: 'advanced',
-        perSide: true,
-        effort: 'demanding',
-        stresses: ['elbow', 'wrist', 'hanging', 'pull_up'],
-        steps: [
-          'Hang from the bar with a very wide grip.',
-          'Pull toward one hand while the other arm straightens along the bar.',
-          'Lower back to the middle.',
-        ],
-      },
-      {
-        id: 'l-sit-pull-up',
-        name: 'L-Sit Pull-Up',
-        equipment: ['pull_up_bar'],
-        level: 'advanced',
-        effort: 'demanding',
-        stresses: ['elbow', 'wrist', 'lower_back', 'hip', 'hanging', 'pull_up'],
-        steps: [
-          'Hang from the bar with your legs straight out in front.',
-          'Pull your chin over it with your legs level.',
-          'Lower without dropping your feet.',
-        ],
-      },
-      {
         id: 'muscle-up',
         name: 'Muscle-Up',
         equipment: ['pull_up_bar'],
@@ -681,23 +616,12 @@ export const BACK_EXERCISES: readonly Exercise[] = [
         ],
       },
       {
-        id: 'prone-swimmer-hover',
-        name: 'Prone Swimmer Hover',
-        level: 'advanced',
-        stresses: ['lower_back', 'overhead', 'floor'],
-        steps: [
-          'Lie face down with your hands behind your head and elbows lifted.',
-          'Straighten your arms and circle them to the small of your back.',
-          'Reverse the path, hovering throughout.',
-        ],
-      },
-      {
         id: 'band-pull-apart',
         name: 'Band Pull-Apart',
         equipment: ['resistance_band'],
         level: 'beginner',
         staple: true,
-        stresses: ['wrist'],
+        stresses: ['elbow', 'wrist'],
         steps: [
           'Hold the band at chest height with straight arms.',
           'Stretch it until it touches your chest.',

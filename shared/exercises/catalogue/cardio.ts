@@ -45,7 +45,7 @@ export const CARDIO_EXERCISES: readonly Exercise[] = [
         level: 'beginner',
         measure: 'minutes',
         effort: 'gentle',
-        stresses: ['ankle'],
+        stresses: ['hip', 'ankle'],
         steps: [
           'Step to one side.',
           'Tap the other foot beside it.',
@@ -79,19 +79,6 @@ export const CARDIO_EXERCISES: readonly Exercise[] = [
           'Jog gently for one minute.',
           'Walk for two minutes.',
           'Keep alternating until the time is up.',
-        ],
-      },
-      {
-        id: 'tempo-run',
-        name: 'Tempo Run',
-        onlyAt: ['outdoors'],
-        level: 'advanced',
-        measure: 'minutes',
-        stresses: ['lower_back', 'hip', 'knee', 'ankle', 'jumping', 'running'],
-        steps: [
-          'Jog easily for a few minutes.',
-          'Settle at a pace that allows only a few words.',
-          'Ease off for the last two minutes.',
         ],
       },
       {
@@ -453,18 +440,6 @@ export const CARDIO_EXERCISES: readonly Exercise[] = [
         ],
       },
       {
-        id: 'crab-walk',
-        name: 'Crab Walk',
-        level: 'intermediate',
-        measure: 'seconds',
-        stresses: ['shoulder', 'elbow', 'wrist', 'knee', 'floor'],
-        steps: [
-          'Sit on the floor with your hands behind you and lift your hips.',
-          'Step one hand and the opposite foot.',
-          'Travel forward and back.',
-        ],
-      },
-      {
         id: 'lateral-shuffle',
         name: 'Lateral Shuffle',
         level: 'beginner',
@@ -474,18 +449,6 @@ export const CARDIO_EXERCISES: readonly Exercise[] = [
           'Bend your knees into a low stance.',
           'Take quick side steps without crossing your feet.',
           'Change direction every few steps.',
-        ],
-      },
-      {
-        id: 'fast-feet',
-        name: 'Fast Feet',
-        level: 'beginner',
-        measure: 'seconds',
-        stresses: ['lower_back', 'knee', 'jumping', 'running'],
-        steps: [
-          'Stand wide with your knees bent.',
-          'Patter your feet as fast as you can.',
-          'Stay low and on the balls of your feet.',
         ],
       },
       {
@@ -530,19 +493,6 @@ export const CARDIO_EXERCISES: readonly Exercise[] = [
         ],
       },
       {
-        id: 'double-under',
-        name: 'Double-Under',
-        equipment: ['jump_rope'],
-        level: 'advanced',
-        measure: 'seconds',
-        stresses: ['wrist', 'lower_back', 'knee', 'jumping'],
-        steps: [
-          'Start skipping at a steady pace.',
-          'Jump higher and turn the rope twice.',
-          'Land softly with your legs together.',
-        ],
-      },
-      {
         id: 'air-bike-sprint',
         name: 'Air Bike Sprint',
         otherNames: ['Assault Bike'],
@@ -581,19 +531,6 @@ export const CARDIO_EXERCISES: readonly Exercise[] = [
           'Lean into the posts with straight arms.',
           'Drive forward in strong steps.',
           'Keep your back flat and hips low.',
-        ],
-      },
-      {
-        id: 'backward-sled-drag',
-        name: 'Backward Sled Drag',
-        equipment: ['sled'],
-        level: 'beginner',
-        measure: 'seconds',
-        stresses: ['wrist', 'knee'],
-        steps: [
-          'Face the sled and hold its straps with long arms.',
-          'Sit back a little.',
-          'Walk backward, pushing through your toes.',
         ],
       },
     ],

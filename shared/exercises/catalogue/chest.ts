@@ -93,18 +93,6 @@ export const CHEST_EXERCISES: readonly Exercise[] = [
         ],
       },
       {
-        id: 'barbell-floor-press',
-        name: 'Barbell Floor Press',
-        equipment: ['barbell'],
-        level: 'intermediate',
-        stresses: ['wrist', 'floor', 'bench_press'],
-        steps: [
-          "Lie on the floor under a bar racked at arm's length.",
-          'Lower it until your triceps rest on the floor.',
-          'Press up from a dead stop.',
-        ],
-      },
-      {
         id: 'kettlebell-floor-press',
         name: 'Kettlebell Floor Press',
         equipment: ['kettlebell'],
@@ -116,19 +104,6 @@ export const CHEST_EXERCISES: readonly Exercise[] = [
           'Lie on the floor with a kettlebell resting on the back of one forearm.',
           'Press it over your shoulder with a straight wrist.',
           'Lower until the elbow touches down.',
-        ],
-      },
-      {
-        id: 'dumbbell-squeeze-press',
-        name: 'Dumbbell Squeeze Press',
-        otherNames: ['Hex Press'],
-        equipment: ['dumbbells', 'bench'],
-        level: 'intermediate',
-        stresses: ['wrist', 'bench_press'],
-        steps: [
-          'Lie on the bench with two dumbbells pressed together over your chest.',
-          'Keep squeezing as you lower them to your breastbone.',
-          'Press up without letting them part.',
         ],
       },
       {
@@ -327,29 +302,6 @@ export const CHEST_EXERCISES: readonly Exercise[] = [
         ],
       },
       {
-        id: 'spiderman-push-up',
-        name: 'Spiderman Push-Up',
-        level: 'advanced',
-        stresses: ['wrist', 'hip', 'floor', 'push_up'],
-        steps: [
-          'Start in a high plank.',
-          'As you lower, draw one knee toward the elbow on that side.',
-          'Push up as the foot returns, changing legs each rep.',
-        ],
-      },
-      {
-        id: 'pseudo-planche-push-up',
-        name: 'Pseudo Planche Push-Up',
-        level: 'advanced',
-        effort: 'demanding',
-        stresses: ['wrist', 'floor', 'push_up'],
-        steps: [
-          'Take a high plank with fingers turned out and hands by your lower ribs.',
-          'Lean forward and lower with your elbows tucked.',
-          'Push up without losing the lean.',
-        ],
-      },
-      {
         id: 'dive-bomber-push-up',
         name: 'Dive Bomber Push-Up',
         otherNames: ['Hindu Push-Up'],
@@ -372,18 +324,6 @@ export const CHEST_EXERCISES: readonly Exercise[] = [
           'Run the band across your upper back and pin its ends under your hands.',
           'Lower your chest from a high plank.',
           'Push up hard against the band.',
-        ],
-      },
-      {
-        id: 'medicine-ball-crossover-push-up',
-        name: 'Medicine Ball Crossover Push-Up',
-        equipment: ['medicine_ball'],
-        level: 'intermediate',
-        stresses: ['wrist', 'floor', 'push_up'],
-        steps: [
-          'Take a high plank with one hand on the ball.',
-          'Do a push-up, then roll the ball to the other hand.',
-          'Repeat on that side with your hips level.',
         ],
       },
       {
@@ -420,30 +360,6 @@ export const CHEST_EXERCISES: readonly Exercise[] = [
           'Lie on the bench with the dumbbells over your chest, palms facing.',
           'Open your arms in a wide arc with soft elbows.',
           'Bring them back together once your chest is stretched.',
-        ],
-      },
-      {
-        id: 'incline-dumbbell-fly',
-        name: 'Incline Dumbbell Fly',
-        equipment: ['dumbbells', 'bench'],
-        level: 'intermediate',
-        stresses: ['elbow', 'wrist'],
-        steps: [
-          'Lean back on a 30 degree bench with the dumbbells over your collarbones.',
-          'Open your arms until your elbows are level with your shoulders.',
-          'Sweep them back up in the same arc.',
-        ],
-      },
-      {
-        id: 'dumbbell-floor-fly',
-        name: 'Dumbbell Floor Fly',
-        equipment: ['dumbbells'],
-        level: 'beginner',
-        stresses: ['elbow', 'wrist', 'floor'],
-        steps: [
-          'Lie on the floor with the dumbbells over your chest.',
-          'Open your arms until your elbows touch down.',
-          'Squeeze them back to the top.',
         ],
       },
       {

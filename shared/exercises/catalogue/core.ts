@@ -80,17 +80,6 @@ export const CORE_EXERCISES: readonly Exercise[] = [
       ],
     },
     {
-      id: 'body-saw',
-      name: 'Body Saw',
-      level: 'advanced',
-      stresses: ['shoulder', 'elbow', 'lower_back', 'ankle', 'floor', 'plank'],
-      steps: [
-        'Start in a forearm plank on your toes.',
-        'Rock your whole body backward.',
-        'Pull forward again with your hips level.',
-      ],
-    },
-    {
       id: 'bear-hold',
       name: 'Bear Hold',
       otherNames: ['Bear Plank'],
@@ -121,7 +110,7 @@ export const CORE_EXERCISES: readonly Exercise[] = [
       level: 'beginner',
       perSide: true,
       staple: true,
-      stresses: ['floor'],
+      stresses: ['hip', 'floor'],
       steps: [
         'Lie on your back with your arms up and knees over your hips.',
         'Lower one arm and the opposite leg with your back flat.',
@@ -135,7 +124,7 @@ export const CORE_EXERCISES: readonly Exercise[] = [
       level: 'beginner',
       perSide: true,
       effort: 'gentle',
-      stresses: ['floor'],
+      stresses: ['hip', 'floor'],
       steps: [
         'Lie on your back with your bent knees over your hips.',
         'Lower one heel to the floor without arching.',
@@ -154,18 +143,6 @@ export const CORE_EXERCISES: readonly Exercise[] = [
         'Lie on your back and press your lower back down.',
         'Lift your shoulders and straight legs a little.',
         'Hold with your arms reaching toward your feet.',
-      ],
-    },
-    {
-      id: 'hollow-rock',
-      name: 'Hollow Rock',
-      level: 'advanced',
-      measure: 'seconds',
-      stresses: ['neck', 'lower_back', 'hip', 'floor'],
-      steps: [
-        'Lie on your back and lift into a hollow shape.',
-        'Rock from your shoulders to your hips.',
-        'Keep the shape rigid throughout.',
       ],
     },
     {
@@ -201,43 +178,6 @@ export const CORE_EXERCISES: readonly Exercise[] = [
         'Kneel with the wheel under your shoulders.',
         'Roll forward as far as your back stays flat.',
         'Pull back with your stomach.',
-      ],
-    },
-    {
-      id: 'stability-ball-rollout',
-      name: 'Stability Ball Rollout',
-      equipment: ['stability_ball'],
-      level: 'intermediate',
-      stresses: ['shoulder', 'elbow', 'lower_back', 'knee', 'kneeling', 'floor'],
-      steps: [
-        'Kneel with your forearms on the ball.',
-        'Roll it away until your body is long.',
-        'Draw it back without sagging.',
-      ],
-    },
-    {
-      id: 'stir-the-pot',
-      name: 'Stir the Pot',
-      equipment: ['stability_ball'],
-      level: 'advanced',
-      measure: 'seconds',
-      stresses: ['shoulder', 'elbow', 'lower_back', 'floor', 'plank'],
-      steps: [
-        'Take a plank with your forearms on the ball.',
-        'Draw small circles with your elbows.',
-        'Change direction halfway, keeping your hips still.',
-      ],
-    },
-    {
-      id: 'suspension-fallout',
-      name: 'Suspension Fallout',
-      equipment: ['suspension_trainer'],
-      level: 'advanced',
-      stresses: ['shoulder', 'elbow', 'wrist', 'lower_back', 'overhead'],
-      steps: [
-        'Lean onto the handles with straight arms.',
-        'Let them travel up as your body tips forward.',
-        'Press them down to return.',
       ],
     },
     {
@@ -547,7 +487,7 @@ export const CORE_EXERCISES: readonly Exercise[] = [
       measure: 'seconds',
       perSide: true,
       staple: true,
-      stresses: ['shoulder', 'elbow', 'floor', 'plank'],
+      stresses: ['shoulder', 'elbow', 'hip', 'floor', 'plank'],
       steps: [
         'Lie on your side with your elbow under your shoulder.',
         'Lift your hips into a straight line.',
@@ -564,19 +504,6 @@ export const CORE_EXERCISES: readonly Exercise[] = [
         'Start in a side plank on your forearm.',
         'Lower your hip toward the floor.',
         'Lift it as high as you can.',
-      ],
-    },
-    {
-      id: 'star-side-plank',
-      name: 'Star Side Plank',
-      level: 'advanced',
-      measure: 'seconds',
-      perSide: true,
-      stresses: ['shoulder', 'elbow', 'lower_back', 'hip', 'floor', 'plank'],
-      steps: [
-        'Start in a side plank on your forearm.',
-        'Raise your top arm and top leg.',
-        'Hold with your hips high.',
       ],
     },
     {
@@ -648,7 +575,7 @@ export const CORE_EXERCISES: readonly Exercise[] = [
       level: 'beginner',
       perSide: true,
       staple: true,
-      stresses: ['shoulder', 'wrist'],
+      stresses: ['shoulder', 'elbow', 'wrist'],
       steps: [
         'Stand side-on to a chest-high pulley with the handle at your breastbone.',
         'Press it straight out and resist the turn.',
@@ -662,7 +589,7 @@ export const CORE_EXERCISES: readonly Exercise[] = [
       level: 'beginner',
       perSide: true,
       staple: true,
-      stresses: ['shoulder', 'wrist'],
+      stresses: ['shoulder', 'elbow', 'wrist'],
       steps: [
         'Anchor the band at chest height and stand side-on to it.',
         'Push both hands forward with your hips square.',
@@ -675,24 +602,11 @@ export const CORE_EXERCISES: readonly Exercise[] = [
       equipment: ['cable'],
       level: 'intermediate',
       perSide: true,
-      stresses: ['shoulder', 'wrist', 'lower_back', 'hip', 'twisting'],
+      stresses: ['shoulder', 'elbow', 'wrist', 'lower_back', 'hip', 'twisting'],
       steps: [
         'Stand side-on to a high pulley with both hands on the handle.',
         'Pull it across to your far hip, pivoting your back foot.',
         'Return along the same line.',
-      ],
-    },
-    {
-      id: 'landmine-rotation',
-      name: 'Landmine Rotation',
-      equipment: ['landmine'],
-      level: 'advanced',
-      perSide: true,
-      stresses: ['shoulder', 'wrist', 'lower_back', 'twisting'],
-      steps: [
-        "Hold the bar's end in front of you with long arms.",
-        'Arc it down toward one hip.',
-        'Bring it back to the top with your trunk.',
       ],
     },
     {
@@ -813,21 +727,6 @@ export const CORE_EXERCISES: readonly Exercise[] = [
           'Set it down with bent knees.',
         ],
       },
-      {
-        id: 'overhead-carry',
-        name: 'Overhead Carry',
-        otherNames: ["Waiter's Walk"],
-        equipment: ['dumbbells'],
-        level: 'intermediate',
-        measure: 'seconds',
-        perSide: true,
-        stresses: ['neck', 'overhead'],
-        steps: [
-          'Press one dumbbell overhead.',
-          'Walk slowly with that arm by your ear.',
-          'Keep your ribs down throughout.',
-        ],
-      },
     ],
   ),
   ...family(
@@ -845,7 +744,7 @@ export const CORE_EXERCISES: readonly Exercise[] = [
         perSide: true,
         staple: true,
         effort: 'gentle',
-        stresses: ['shoulder', 'wrist', 'knee', 'kneeling', 'floor'],
+        stresses: ['shoulder', 'elbow', 'wrist', 'hip', 'knee', 'kneeling', 'floor'],
         steps: [
           'Start on all fours with a level back.',
           'Reach one arm and the opposite leg out long.',

@@ -7,7 +7,7 @@ export const GLUTES_EXERCISES: readonly Exercise[] = [
       muscleGroup: 'glutes',
       secondaryMuscles: ['hamstrings', 'lower_back'],
       pattern: 'hinge',
-      stresses: ['lower_back', 'hip', 'bending'],
+      stresses: ['wrist', 'lower_back', 'hip', 'bending'],
     },
     [
       {
@@ -16,7 +16,7 @@ export const GLUTES_EXERCISES: readonly Exercise[] = [
         equipment: ['barbell'],
         level: 'intermediate',
         effort: 'demanding',
-        stresses: ['neck', 'shoulder', 'elbow', 'wrist', 'knee', 'ankle', 'deadlift'],
+        stresses: ['neck', 'shoulder', 'elbow', 'knee', 'ankle', 'deadlift'],
         steps: [
           'Stand wide with toes out and grip the bar between your knees.',
           'Push your knees out and stand with your chest up.',
@@ -31,7 +31,7 @@ export const GLUTES_EXERCISES: readonly Exercise[] = [
         onlyAt: ['gym'],
         level: 'beginner',
         staple: true,
-        stresses: ['neck', 'shoulder', 'elbow', 'wrist', 'knee', 'ankle', 'deadlift'],
+        stresses: ['neck', 'shoulder', 'elbow', 'knee', 'ankle', 'deadlift'],
         steps: [
           'Step inside the trap bar and bend to take the handles.',
           'Brace and push through your feet until you stand.',
@@ -44,7 +44,7 @@ export const GLUTES_EXERCISES: readonly Exercise[] = [
         equipment: ['kettlebell'],
         level: 'beginner',
         staple: true,
-        stresses: ['wrist', 'knee', 'deadlift'],
+        stresses: ['knee', 'deadlift'],
         steps: [
           'Stand with the kettlebell between your ankles.',
           'Hinge back and take the handle with both hands.',
@@ -57,7 +57,7 @@ export const GLUTES_EXERCISES: readonly Exercise[] = [
         equipment: ['kettlebell'],
         level: 'intermediate',
         staple: true,
-        stresses: ['shoulder', 'wrist', 'knee'],
+        stresses: ['shoulder', 'elbow', 'knee'],
         steps: [
           'Hinge and hike the kettlebell back between your thighs.',
           'Snap your hips forward so it floats to chest height.',
@@ -69,24 +69,10 @@ export const GLUTES_EXERCISES: readonly Exercise[] = [
         name: 'Cable Pull-Through',
         equipment: ['cable'],
         level: 'beginner',
-        stresses: ['wrist'],
         steps: [
           'Face away from a low pulley with the rope between your legs.',
           'Let it draw your hips back.',
           'Drive them forward to stand.',
-        ],
-      },
-      {
-        id: 'hip-airplane',
-        name: 'Hip Airplane',
-        level: 'advanced',
-        perSide: true,
-        effort: 'demanding',
-        stresses: ['knee', 'ankle', 'twisting'],
-        steps: [
-          'Balance on one leg with your torso level and arms out.',
-          'Turn your pelvis open to the side.',
-          'Turn it closed again slowly.',
         ],
       },
     ],
@@ -212,18 +198,6 @@ export const GLUTES_EXERCISES: readonly Exercise[] = [
           'Lower under control.',
         ],
       },
-      {
-        id: 'band-glute-bridge',
-        name: 'Band Glute Bridge',
-        equipment: ['resistance_band'],
-        level: 'beginner',
-        stresses: ['floor'],
-        steps: [
-          'Lie on your back with the band around your thighs.',
-          'Press your knees out and lift your hips.',
-          'Lower with the band still stretched.',
-        ],
-      },
     ],
   ),
   ...family(
@@ -239,7 +213,7 @@ export const GLUTES_EXERCISES: readonly Exercise[] = [
         name: 'Donkey Kick',
         level: 'beginner',
         perSide: true,
-        stresses: ['shoulder', 'wrist', 'knee', 'kneeling', 'floor'],
+        stresses: ['shoulder', 'elbow', 'wrist', 'knee', 'kneeling', 'floor'],
         steps: [
           'Start on all fours.',
           'Press one sole toward the sky with the knee bent.',
@@ -252,6 +226,7 @@ export const GLUTES_EXERCISES: readonly Exercise[] = [
         level: 'beginner',
         perSide: true,
         effort: 'gentle',
+        stresses: ['ankle'],
         steps: [
           'Stand tall holding a seat back.',
           'Move one straight leg behind you and squeeze.',
@@ -265,6 +240,7 @@ export const GLUTES_EXERCISES: readonly Exercise[] = [
         level: 'beginner',
         perSide: true,
         staple: true,
+        stresses: ['ankle'],
         steps: [
           'Strap a low cable to one ankle and hold the frame.',
           'Drive that leg back.',
@@ -277,6 +253,7 @@ export const GLUTES_EXERCISES: readonly Exercise[] = [
         equipment: ['resistance_band'],
         level: 'beginner',
         perSide: true,
+        stresses: ['ankle'],
         steps: [
           'Stand with the band around your ankles.',
           'Push one heel back against it.',
@@ -320,7 +297,7 @@ export const GLUTES_EXERCISES: readonly Exercise[] = [
         name: 'Fire Hydrant',
         level: 'beginner',
         perSide: true,
-        stresses: ['shoulder', 'wrist', 'knee', 'kneeling', 'floor'],
+        stresses: ['shoulder', 'elbow', 'wrist', 'knee', 'kneeling', 'floor'],
         steps: [
           'Start on all fours.',
           'Lift one bent knee out to the side.',
@@ -333,6 +310,7 @@ export const GLUTES_EXERCISES: readonly Exercise[] = [
         level: 'beginner',
         perSide: true,
         effort: 'gentle',
+        stresses: ['ankle'],
         steps: [
           'Stand tall holding a seat back.',
           'Lift one leg out to the side.',
@@ -371,6 +349,7 @@ export const GLUTES_EXERCISES: readonly Exercise[] = [
         equipment: ['cable'],
         level: 'intermediate',
         perSide: true,
+        stresses: ['ankle'],
         steps: [
           'Stand side-on to a low pulley with the strap on your far ankle.',
           'Lift that leg out to the side.',
@@ -432,19 +411,6 @@ export const GLUTES_EXERCISES: readonly Exercise[] = [
         ],
       },
       {
-        id: 'power-snatch',
-        name: 'Power Snatch',
-        equipment: ['barbell'],
-        level: 'advanced',
-        effort: 'demanding',
-        stresses: ['overhead', 'deadlift'],
-        steps: [
-          'Take a very wide grip and lift the bar past your knees.',
-          'Extend fast, keeping it close.',
-          'Catch it overhead on straight arms and stand.',
-        ],
-      },
-      {
         id: 'dumbbell-snatch',
         name: 'Dumbbell Snatch',
         equipment: ['dumbbells'],
@@ -468,19 +434,6 @@ export const GLUTES_EXERCISES: readonly Exercise[] = [
           'Hike the kettlebell back with one hand.',
           'Snap your hips and guide it up close to your ribs.',
           'Let it roll softly onto your forearm.',
-        ],
-      },
-      {
-        id: 'kettlebell-snatch',
-        name: 'Kettlebell Snatch',
-        equipment: ['kettlebell'],
-        level: 'advanced',
-        perSide: true,
-        stresses: ['overhead'],
-        steps: [
-          'Swing the kettlebell back with one hand.',
-          'Drive your hips and pull it upward.',
-          'Punch through so it settles overhead.',
         ],
       },
     ],

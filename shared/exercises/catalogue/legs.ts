@@ -80,7 +80,7 @@ export const LEGS_EXERCISES: readonly Exercise[] = [
         equipment: ['dumbbells'],
         level: 'beginner',
         staple: true,
-        stresses: ['wrist', 'lower_back', 'squat'],
+        stresses: ['elbow', 'wrist', 'lower_back', 'squat'],
         steps: [
           'Hold one dumbbell upright against your chest.',
           'Sit down between your knees.',
@@ -105,23 +105,11 @@ export const LEGS_EXERCISES: readonly Exercise[] = [
         equipment: ['kettlebell'],
         level: 'beginner',
         staple: true,
-        stresses: ['wrist', 'lower_back', 'squat'],
+        stresses: ['elbow', 'wrist', 'lower_back', 'squat'],
         steps: [
           'Hold the kettlebell at your chest with elbows tucked.',
           'Squat as deep as your back stays flat.',
           'Stand without tipping forward.',
-        ],
-      },
-      {
-        id: 'landmine-squat',
-        name: 'Landmine Squat',
-        equipment: ['landmine'],
-        level: 'beginner',
-        stresses: ['wrist', 'lower_back', 'squat'],
-        steps: [
-          "Cup the bar's end at your chest and lean slightly into it.",
-          'Sit back and down along its arc.',
-          'Drive up and forward.',
         ],
       },
       {
@@ -160,18 +148,6 @@ export const LEGS_EXERCISES: readonly Exercise[] = [
           'Lean into the machine with the pads on your shoulders.',
           'Lower until your thighs are level with the platform.',
           'Push up through your whole foot.',
-        ],
-      },
-      {
-        id: 'belt-squat',
-        name: 'Belt Squat',
-        equipment: ['machine'],
-        level: 'intermediate',
-        stresses: ['squat'],
-        steps: [
-          'Fasten the belt around your hips and release the weight.',
-          'Squat with your chest up.',
-          'Stand, using the rail only for balance.',
         ],
       },
       {
@@ -290,19 +266,6 @@ export const LEGS_EXERCISES: readonly Exercise[] = [
           'Stand on one leg with the other bent behind you.',
           'Reach forward and lower the back knee close to the ground.',
           'Drive up through your front foot.',
-        ],
-      },
-      {
-        id: 'shrimp-squat',
-        name: 'Shrimp Squat',
-        level: 'advanced',
-        perSide: true,
-        effort: 'demanding',
-        stresses: ['kneeling', 'squat'],
-        steps: [
-          'Stand on one leg and hold your other foot behind you.',
-          'Lower until that knee lightly touches down.',
-          'Stand without letting go.',
         ],
       },
       {
@@ -474,44 +437,6 @@ export const LEGS_EXERCISES: readonly Exercise[] = [
           'Return to standing with the bar level.',
         ],
       },
-      {
-        id: 'kettlebell-front-rack-lunge',
-        name: 'Kettlebell Front Rack Lunge',
-        equipment: ['kettlebell'],
-        level: 'intermediate',
-        perSide: true,
-        stresses: ['shoulder', 'wrist', 'lower_back', 'lunge'],
-        steps: [
-          'Hold a kettlebell at one shoulder.',
-          "Step back with that side's leg and lower.",
-          'Stand without leaning sideways.',
-        ],
-      },
-      {
-        id: 'suspension-lunge',
-        name: 'Suspension Lunge',
-        equipment: ['suspension_trainer'],
-        level: 'advanced',
-        perSide: true,
-        stresses: ['lunge'],
-        steps: [
-          'Put one foot in the straps behind you.',
-          'Send it back as you bend your front knee.',
-          'Pull yourself up with the front leg.',
-        ],
-      },
-      {
-        id: 'lateral-step-down',
-        name: 'Lateral Step-Down',
-        equipment: ['box'],
-        level: 'intermediate',
-        perSide: true,
-        steps: [
-          'Stand on one leg at the side of a low box.',
-          'Bend that knee until your other heel taps the floor.',
-          'Straighten it with your hips level.',
-        ],
-      },
     ],
   ),
   ...family(
@@ -574,36 +499,11 @@ export const LEGS_EXERCISES: readonly Exercise[] = [
         name: 'Reverse Nordic Curl',
         level: 'intermediate',
         effort: 'demanding',
-        stresses: ['lower_back', 'hip', 'knee', 'kneeling', 'floor'],
+        stresses: ['lower_back', 'hip', 'knee', 'ankle', 'kneeling', 'floor'],
         steps: [
           'Kneel upright with your glutes tight.',
           'Lean back in one line as far as you control.',
           'Pull upright with your thighs.',
-        ],
-      },
-      {
-        id: 'band-terminal-knee-extension',
-        name: 'Band Terminal Knee Extension',
-        equipment: ['resistance_band'],
-        level: 'beginner',
-        perSide: true,
-        stresses: ['knee'],
-        steps: [
-          'Anchor the band in front of you and loop it behind one knee.',
-          'Let that knee bend a little.',
-          'Straighten it against the band with your heel down.',
-        ],
-      },
-      {
-        id: 'spanish-squat',
-        name: 'Spanish Squat',
-        equipment: ['resistance_band'],
-        level: 'intermediate',
-        stresses: ['hip', 'knee', 'ankle', 'squat'],
-        steps: [
-          'Loop a strong anchored band behind both knees.',
-          'Sit back with your shins upright.',
-          'Stand by straightening your knees into the band.',
         ],
       },
       {
@@ -731,7 +631,7 @@ export const LEGS_EXERCISES: readonly Exercise[] = [
         equipment: ['barbell'],
         level: 'intermediate',
         staple: true,
-        stresses: ['shoulder', 'wrist'],
+        stresses: ['shoulder', 'elbow', 'wrist'],
         steps: [
           'Stand holding the bar with soft knees.',
           'Push your hips back until it passes your kneecaps.',
@@ -835,6 +735,7 @@ export const LEGS_EXERCISES: readonly Exercise[] = [
         otherNames: ['B-Stance RDL'],
         level: 'beginner',
         perSide: true,
+        stresses: ['ankle'],
         steps: [
           'Put one foot half a step back, resting on its toes.',
           'Hinge over the front leg, reaching toward your shin.',
@@ -959,6 +860,7 @@ export const LEGS_EXERCISES: readonly Exercise[] = [
         level: 'beginner',
         perSide: true,
         effort: 'gentle',
+        stresses: ['ankle'],
         steps: [
           'Stand holding a seat back.',
           'Bring one heel toward your glutes.',
@@ -1103,18 +1005,6 @@ export const LEGS_EXERCISES: readonly Exercise[] = [
         ],
       },
       {
-        id: 'cable-hip-adduction',
-        name: 'Cable Hip Adduction',
-        equipment: ['cable'],
-        level: 'intermediate',
-        perSide: true,
-        steps: [
-          'Stand side-on to a low pulley with the strap on your near ankle.',
-          'Sweep that leg across the other.',
-          'Let it return slowly.',
-        ],
-      },
-      {
         id: 'side-lying-inner-thigh-lift',
         name: 'Side-Lying Inner Thigh Lift',
         level: 'beginner',
@@ -1134,24 +1024,11 @@ export const LEGS_EXERCISES: readonly Exercise[] = [
         level: 'advanced',
         measure: 'seconds',
         perSide: true,
-        stresses: ['shoulder', 'lower_back', 'knee', 'floor', 'plank'],
+        stresses: ['shoulder', 'elbow', 'lower_back', 'knee', 'floor', 'plank'],
         steps: [
           'Lie on your side with your top leg on a sturdy seat and your elbow under your shoulder.',
           'Lift your hips and lower leg.',
           'Hold in a straight line.',
-        ],
-      },
-      {
-        id: 'medicine-ball-knee-squeeze',
-        name: 'Medicine Ball Knee Squeeze',
-        equipment: ['medicine_ball'],
-        level: 'beginner',
-        measure: 'seconds',
-        stresses: ['floor'],
-        steps: [
-          'Lie on your back with the ball between your bent knees.',
-          'Squeeze it firmly.',
-          'Hold while breathing normally.',
         ],
       },
     ],
@@ -1209,17 +1086,6 @@ export const LEGS_EXERCISES: readonly Exercise[] = [
         ],
       },
       {
-        id: 'tiptoe-walk',
-        name: 'Tiptoe Walk',
-        level: 'beginner',
-        measure: 'seconds',
-        steps: [
-          'Rise high onto the balls of your feet.',
-          'Walk in short steps.',
-          'Keep your heels up throughout.',
-        ],
-      },
-      {
         id: 'pogo-hop',
         name: 'Pogo Hop',
         level: 'intermediate',
@@ -1229,19 +1095,6 @@ export const LEGS_EXERCISES: readonly Exercise[] = [
           'Stand tall with your knees nearly straight.',
           'Hop quickly from your ankles.',
           'Keep each landing short and quiet.',
-        ],
-      },
-      {
-        id: 'single-leg-hop',
-        name: 'Single-Leg Hop',
-        level: 'advanced',
-        measure: 'seconds',
-        perSide: true,
-        stresses: ['lower_back', 'hip', 'knee', 'jumping'],
-        steps: [
-          'Balance on one foot.',
-          'Hop on the spot with a springy ankle.',
-          'Keep the knee in line with your toes.',
         ],
       },
       {
@@ -1267,18 +1120,6 @@ export const LEGS_EXERCISES: readonly Exercise[] = [
           'Sit with the pads on your thighs and your heels off the step.',
           'Push up onto your toes.',
           'Sink slowly into a stretch.',
-        ],
-      },
-      {
-        id: 'leg-press-calf-raise',
-        name: 'Leg Press Calf Raise',
-        equipment: ['machine'],
-        level: 'beginner',
-        stresses: ['knee', 'leg_press'],
-        steps: [
-          "Put the balls of your feet on the platform's lower edge with the safety catches on.",
-          'Push it away with your ankles.',
-          'Let your toes come back toward you.',
         ],
       },
       {

@@ -18,7 +18,7 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
         perSide: true,
         staple: true,
         effort: 'gentle',
-        stresses: ['knee'],
+        stresses: ['knee', 'ankle'],
         steps: [
           'Hold a seat back and take one ankle behind you.',
           'Draw the heel in with your knees together.',
@@ -40,20 +40,6 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
         ],
       },
       {
-        id: 'couch-stretch',
-        name: 'Couch Stretch',
-        onlyAt: ['gym', 'home'],
-        level: 'intermediate',
-        measure: 'seconds',
-        perSide: true,
-        stresses: ['lower_back', 'hip', 'knee', 'kneeling', 'floor'],
-        steps: [
-          'Kneel with one shin up a wall and the other foot forward.',
-          'Bring your torso upright.',
-          "Hold with that side's glute tight.",
-        ],
-      },
-      {
         id: 'supine-hamstring-stretch',
         name: 'Supine Hamstring Stretch',
         level: 'beginner',
@@ -61,7 +47,7 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
         perSide: true,
         staple: true,
         effort: 'gentle',
-        stresses: ['floor'],
+        stresses: ['hip', 'floor'],
         steps: [
           'Lie on your back and hold behind one thigh.',
           'Straighten that leg until you feel a mild pull.',
@@ -75,7 +61,7 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
         measure: 'seconds',
         perSide: true,
         effort: 'gentle',
-        stresses: ['lower_back', 'bending'],
+        stresses: ['lower_back', 'hip', 'bending'],
         steps: [
           'Sit on the edge of a seat with one leg straight.',
           'Lean forward with a long back.',
@@ -137,18 +123,6 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
         ],
       },
       {
-        id: 'frog-stretch',
-        name: 'Frog Stretch',
-        level: 'intermediate',
-        measure: 'seconds',
-        stresses: ['hip', 'knee', 'kneeling', 'floor'],
-        steps: [
-          'Kneel on your forearms and slide your knees wide.',
-          'Ease your hips back.',
-          'Hold with your back level.',
-        ],
-      },
-      {
         id: '90-90-hip-switch',
         name: '90/90 Hip Switch',
         level: 'intermediate',
@@ -178,7 +152,7 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
         level: 'beginner',
         measure: 'seconds',
         perSide: true,
-        stresses: ['hip'],
+        stresses: ['hip', 'ankle'],
         steps: [
           'Stand side-on to a seat back and hold it.',
           'Swing one leg forward and back.',
@@ -209,19 +183,6 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
           'Step into a long lunge with both hands inside your front foot.',
           'Turn and reach the inside arm to the sky.',
           'Bring it down and repeat slowly.',
-        ],
-      },
-      {
-        id: 'foam-roll-quads',
-        name: 'Foam Roll Quads',
-        equipment: ['foam_roller'],
-        level: 'beginner',
-        measure: 'seconds',
-        stresses: ['shoulder', 'elbow', 'knee', 'floor'],
-        steps: [
-          'Lie face down on your forearms with the roller under your thighs.',
-          'Roll from your hips to just above your knees.',
-          'Pause on tight spots.',
         ],
       },
     ],
@@ -381,19 +342,6 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
           'Lie on your side with knees bent and arms together in front.',
           'Sweep the top arm over to the other side.',
           'Close it slowly and repeat.',
-        ],
-      },
-      {
-        id: 'thread-the-needle',
-        name: 'Thread the Needle',
-        level: 'beginner',
-        measure: 'seconds',
-        perSide: true,
-        stresses: ['neck', 'shoulder', 'wrist', 'knee', 'kneeling', 'twisting', 'floor'],
-        steps: [
-          'Start on all fours.',
-          'Slide one arm under the other until that shoulder rests down.',
-          'Breathe into your upper back.',
         ],
       },
       {
