@@ -1,12 +1,21 @@
 import { defineConfig } from 'vitest/config';
 
-export default defineConfig({
+const REAL_MODEL_TESTS = 'server/**/*.model.test.ts';
+
+export default defineConfig(({ mode }) => ({
   resolve: {
     alias: {
       '@shared': new URL('./shared', import.meta.url).pathname,
       '@': new URL('./client', import.meta.url).pathname,
     },
   },
-  // Files that render screens end in .test.tsx and run under Jest's phone presets instead.
-  test: { include: ['{client,server,shared}/**/*.test.ts'], testTimeout: 60_000 },
-});
+  test:
+    mode === 'model'
+      ? { include: [REAL_MODEL_TESTS], testTimeout: 600_000, hookTimeout: 600_000 }
+      : {
+          // Files that render screens end in .test.tsx and run under Jest's phone presets instead.
+          include: ['{client,server,shared}/**/*.test.ts'],
+          exclude: [REAL_MODEL_TESTS],
+          testTimeout: 60_000,
+        },
+}));

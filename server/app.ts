@@ -22,7 +22,9 @@ export function createApp(services: Services): Express {
   // Any origin may call: a request proves itself with a bearer token, never with a cookie.
   app.use(cors({ exposedHeaders: 'Retry-After', maxAge: 7200 }), privateReplies);
 
-  app.get('/health', (_request, response) => response.json({ status: 'ok', model: 'off' }));
+  app.get('/health', (_request, response) =>
+    response.json({ status: 'ok', model: services.engine.state() }),
+  );
   app.use('/sync', syncRoutes(services));
   app.use('/photos', photoRoutes(services));
   app.use('/auth', authRoutes(services));

@@ -1,5 +1,7 @@
 import * as z from 'zod';
 
+import { badModelName, modelSettingsSchema } from './services/languageModel/settings';
+
 const schema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   HOST: z.string().default('127.0.0.1'),
@@ -12,6 +14,7 @@ const schema = z.object({
   MAIL_FROM: z.string().includes('@', 'Must hold an e-mail address').optional(),
   RATE_LIMIT_SCALE: z.coerce.number().positive().default(1),
   TRUST_PROXY: z.coerce.number().int().min(0).default(0),
+  ...modelSettingsSchema.shape,
 });
 
 export type Settings = z.output<typeof schema>;
@@ -38,6 +41,7 @@ export function readSettings(environment: Environment): Settings {
     ...(parsed.error?.issues.map(({ path, message }) => `${path.join('.')}: ${message}`) ?? []),
     ...missingMailSettings(set),
     ...unsupportedStores(set),
+    ...badModelName(set),
   ];
   if (parsed.success && problems.length === 0) return parsed.data;
   throw new Error(`Bad settings. ${problems.join('; ')}`);

@@ -8,7 +8,9 @@ import { openSqlite } from './database/sqlite';
 import { createCleanup } from './services/deletion/cleanup';
 import { keyedHashFrom } from './services/hashing';
 import { startHousekeeping } from './services/housekeeping';
+import { createEngine, type Engine, openModel } from './services/languageModel';
 import { createMailer, type Mailer } from './services/mailer';
+import { MEAL_QUESTIONS } from './services/mealPlans';
 import { folderStore, type PhotoStore } from './services/photos/photoStore';
 import type { Services } from './services/services';
 import type { Settings } from './settings';
@@ -18,6 +20,7 @@ export interface Overrides {
   now?: () => number;
   mailer?: Mailer;
   photoStore?: PhotoStore;
+  engine?: Engine;
 }
 
 export interface Started {
@@ -38,6 +41,7 @@ async function openServices(settings: Settings, overrides: Overrides): Promise<S
     now: overrides.now ?? Date.now,
     mailer: overrides.mailer ?? createMailer(settings),
     keyedHash: keyedHashFrom(inDataDir('signing.key')),
+    engine: overrides.engine ?? createEngine(openModel(settings, MEAL_QUESTIONS)),
     cleanUp: createCleanup(database, photoStore),
   };
 }
@@ -55,7 +59,7 @@ export async function start(settings: Settings, overrides: Overrides = {}): Prom
     async stop() {
       const closed = once(server.close(), 'close');
       server.closeAllConnections();
-      await Promise.all([closed, stopHousekeeping()]);
+      await Promise.all([closed, stopHousekeeping(), services.engine.close()]);
       await services.db.destroy();
     },
   };

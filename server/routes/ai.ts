@@ -4,9 +4,9 @@ import { type MealPlan, redoDayRequestSchema, swapMealRequestSchema } from '@sha
 import { mealPlanRequestSchema } from '@shared/meals/request';
 import { planReportSchema } from '@shared/plans/report';
 
-import { dailyQuota, withSeed } from '../middleware/generation';
+import { dailyQuota, disconnection, withSeed } from '../middleware/generation';
 import { checked, jsonBody } from '../middleware/input';
-import { generateMealPlan, type MealPlanResult, redoDay, swapMeal } from '../services/mealPlans';
+import { type MealPlanResult, planMeals, redoDay, swapMeal } from '../services/mealPlans';
 import { saveReport } from '../services/planReports';
 import { Refusal } from '../services/refusal';
 import type { Services } from '../services/services';
@@ -23,10 +23,9 @@ export function aiRoutes(services: Services): Router {
   const planBody = jsonBody('160kb');
 
   return Router()
-    .post('/meal-plan', newPlans, jsonBody(), (request, response) => {
-      response.json(
-        planOf(generateMealPlan(withSeed(checked(mealPlanRequestSchema, request.body)))),
-      );
+    .post('/meal-plan', newPlans, jsonBody(), async (request, response) => {
+      const answers = withSeed(checked(mealPlanRequestSchema, request.body));
+      response.json(planOf(await planMeals(answers, services.engine, disconnection(response))));
     })
     .post('/meal-plan/swap', revisions, planBody, (request, response) => {
       response.json(planOf(swapMeal(withSeed(checked(swapMealRequestSchema, request.body)))));

@@ -1,6 +1,7 @@
 import type { Database, Effort } from '../database/tables';
 import type { Settings } from '../settings';
 import type { KeyedHash } from './hashing';
+import type { Engine } from './languageModel';
 import type { Mailer } from './mailer';
 import type { PhotoStore } from './photos/photoStore';
 
@@ -11,6 +12,7 @@ export interface Services extends Database {
   mailer: Mailer;
   photoStore: PhotoStore;
   keyedHash: KeyedHash;
+  engine: Engine;
   /** Carries out the queued photo removals and scrubs. What fails stays queued; it never throws. */
   cleanUp(effort?: Effort): Promise<void>;
 }

@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { createEngine, NO_MODEL } from '../services/languageModel';
 import { readSettings } from '../settings';
 import { type Overrides, start } from '../start';
 
@@ -27,6 +28,7 @@ export async function startTestServer({ settings = {}, now = Date.now, ...parts 
     start(readSettings({ PORT, DATA_DIR: dataDir, RATE_LIMIT_SCALE: '100', ...settings }), {
       now: () => now() + skippedMs,
       mailer: settings.SMTP_URL ? undefined : recorder,
+      engine: createEngine(NO_MODEL),
       ...parts,
     });
   let running = await startOn('0');

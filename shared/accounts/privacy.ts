@@ -13,6 +13,10 @@ export const PRIVACY_NOTICE: readonly { title: string; text: string }[] = [
     text: 'Location and camera details are removed before a photo is saved. A photo in the backup opens only through a short-lived link issued to your account.',
   },
   {
+    title: 'Generated plans',
+    text: 'Your answers go to our server, where our own language model helps to make the plan. They are not stored, logged or sent to an outside AI service. If you report a plan, we keep it with the answers in it and your comment, but not your account, network address or the day, so leave out anything that identifies you.',
+  },
+  {
     title: 'Taking your data with you',
     text: 'Download my data, in Settings, gives you every record and photo in one zip file.',
   },

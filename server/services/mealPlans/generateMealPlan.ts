@@ -1,9 +1,16 @@
-import type { SavedPreferences } from '@shared/meals/mealPlan';
+import { isDeepStrictEqual } from 'node:util';
+import type { MenuDay, SavedPreferences } from '@shared/meals/mealPlan';
 import { isPresetRestriction, type MealPlanRequest } from '@shared/meals/request';
 import { AI_DISCLAIMER } from '@shared/plans/disclaimer';
 import { bestDraft } from './bestDraft';
-import { readRestrictions, type Reading } from './freeText/readRestrictions';
-import { bounded, cautionsFor, restrictionLabels, understoodNotes } from './notes';
+import { readRestrictions } from './freeText/readRestrictions';
+import {
+  bounded,
+  cautionsFor,
+  restrictionLabels,
+  understoodNotes,
+  type FullReading,
+} from './notes';
 import { openingsFor, type Brief } from './planner/candidates';
 import { planWeek } from './planner/planWeek';
 import { seededRandom } from './planner/random';
@@ -24,14 +31,16 @@ export interface ModelProposal {
 export function readRequest(
   { calories, budget, restrictions }: MealPlanRequest,
   proposal: ModelProposal = {},
-): Brief & Reading {
+): Brief & FullReading {
   const { preferences, remarks, notUnderstood } = readRestrictions(restrictions);
+  const explained = notUnderstood.filter((phrase) => proposal.explainedPhrases?.includes(phrase));
   return {
     calories,
     budget,
     remarks,
     preferences: mergePreferences(preferences, proposal.preferences ?? {}),
-    notUnderstood: notUnderstood.filter((phrase) => !proposal.explainedPhrases?.includes(phrase)),
+    notUnderstood: notUnderstood.filter((phrase) => !explained.includes(phrase)),
+    readByModel: explained,
   };
 }
 
@@ -68,10 +77,11 @@ export function generateMealPlan(
     );
 
   const order = { calories, openings, random: seededRandom(request.seed) };
+  let weekWithoutPicks: MenuDay[] | null = null;
   const draft = bestDraft(brief, [
     () => planWeek({ ...order, preferredDinnerIds: proposal?.dinnerIds }),
     () => planWeek({ ...order, preferredDinnerIds: proposal?.dinnerIds }),
-    () => planWeek(order),
+    () => (weekWithoutPicks = planWeek(order)),
   ]);
   if (!draft || (draft.shortfalls.length > 0 && !goesBeyondPresets(preferences))) {
     return noPlan(
@@ -81,6 +91,12 @@ export function generateMealPlan(
   }
 
   const { days, shortfalls } = draft;
+  const servesPickedDinner =
+    days !== weekWithoutPicks &&
+    days.some(({ meals }) =>
+      meals.some(({ slot, dishId }) => slot === 'dinner' && proposal?.dinnerIds?.includes(dishId)),
+    );
+  const followsModelReading = !isDeepStrictEqual(preferences, readRequest(request).preferences);
   return {
     ok: true,
     plan: {
@@ -90,7 +106,7 @@ export function generateMealPlan(
       createdAt: now.toISOString(),
       days,
       preferences,
-      madeWith: proposal ? 'model' : 'planner',
+      madeWith: servesPickedDinner || followsModelReading ? 'model' : 'planner',
       understood: understoodNotes(brief),
       notUnderstood: bounded(brief.notUnderstood),
       cautions: cautionsFor({ calories, days }, brief, shortfalls),

@@ -12,6 +12,11 @@ import type { Reading } from './freeText/readRestrictions';
 import type { HealthFlag, Preferences } from './preferences';
 import type { Verdict } from './validator/findings';
 
+export interface FullReading extends Reading {
+  /** The user's own words, which only a language model could read. */
+  readByModel: string[];
+}
+
 const LOW_CALORIES = 1500;
 const HIGH_FIBRE_GRAMS = 70;
 
@@ -154,7 +159,7 @@ function shortfallCautions(shortfalls: Verdict['shortfalls']): string[] {
 /** Most serious first. */
 export function cautionsFor(
   { calories, days }: Pick<MealPlan, 'calories' | 'days'>,
-  { preferences, notUnderstood }: Reading,
+  { preferences, notUnderstood, readByModel }: FullReading,
   shortfalls: Verdict['shortfalls'],
 ): string[] {
   return bounded([
@@ -164,6 +169,10 @@ export function cautionsFor(
           'Some of your text was not understood, so the menu may not follow it. Check the ingredients yourself, or reword it.',
         ]
       : []),
+    ...readByModel.map(
+      (phrase) =>
+        `“${phrase}” was interpreted by AI, which can be wrong. Check what was understood, and the ingredients.`,
+    ),
     ...shoppingCautions(preferences, days),
     ...shortfallCautions(shortfalls),
     ...unmetWishCautions(preferences, days),

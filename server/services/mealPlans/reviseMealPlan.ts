@@ -21,8 +21,11 @@ function revise(
   refusal: string,
 ): MealPlanResult {
   // The saved preferences hold what a language model added; the text is read again on top of them.
+  const explainedPhrases = readRequest(plan).notUnderstood.filter(
+    (phrase) => plan.madeWith === 'model' && !plan.notUnderstood.includes(phrase),
+  );
   const brief = {
-    ...readRequest(plan, { preferences: plan.preferences }),
+    ...readRequest(plan, { preferences: plan.preferences, explainedPhrases }),
     notUnderstood: plan.notUnderstood,
   };
   const before = validateMenu(plan, brief.preferences);

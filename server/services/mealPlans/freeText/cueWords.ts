@@ -22,7 +22,7 @@ export const HEALTH_WORDS: Record<Exclude<HealthFlag, 'allergy'>, string> = {
   'eating disorder':
     'eating disorder, disordered eating, anorexia, anorexic, bulimia, bulimic, binge, binge eating, purging, orthorexia, arfid',
   'other condition':
-    'blood pressure, high blood pressure, hypertension, cholesterol, high cholesterol, heart disease, heart condition, heart failure, liver disease, fatty liver, gout, ibs, ibd, crohn, colitis, reflux, gerd, cancer, chemo, thyroid, pcos, anaemia, anemia, asthma, pku, warfarin, medication, bariatric, gastric bypass',
+    'medical condition, health condition, illness, blood pressure, high blood pressure, hypertension, cholesterol, high cholesterol, heart disease, heart condition, heart failure, liver disease, fatty liver, gout, ibs, ibd, crohn, colitis, reflux, gerd, cancer, chemo, thyroid, pcos, anaemia, anemia, asthma, pku, warfarin, medication, bariatric, gastric bypass',
 };
 
 /** Every cuisine is also a word for itself. */
