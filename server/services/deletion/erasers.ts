@@ -44,4 +44,5 @@ export const ERASERS: Record<keyof Tables, Eraser | 'linked to nobody'> = {
   dead_tokens: 'linked to nobody',
   photo_removals: 'linked to nobody',
   pending_scrubs: 'linked to nobody',
+  plan_reports: 'linked to nobody',
 };

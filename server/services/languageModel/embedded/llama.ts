@@ -1,4 +1,4 @@
-import type { ChatHistoryItem, GbnfJsonSchema, LlamaChat } from 'node-llama-cpp';
+import type { ChatHistoryItem, GbnfJsonObjectSchema, LlamaChat } from 'node-llama-cpp';
 import type { Prompt } from '../model';
 
 /** Room for one question's instructions, examples, input and answer. */
@@ -51,7 +51,7 @@ export async function loadLlama(modelPath: string, threads: number): Promise<Com
   return async (prompt, signal) => {
     const chat = await chatFor(prompt);
     const { response } = await chat.generateResponse(historyOf(prompt), {
-      grammar: await llama.createGrammarForJsonSchema<GbnfJsonSchema>(prompt.schema),
+      grammar: await llama.createGrammarForJsonSchema(prompt.schema as GbnfJsonObjectSchema),
       maxTokens: prompt.maxTokens,
       temperature: 0,
       repeatPenalty: false,

@@ -17,7 +17,7 @@ export const ALLERGENS = [
   'wheat',
 ] as const;
 
-const GROUPS = [
+export const GROUPS = [
   'meat',
   'red meat',
   'poultry',

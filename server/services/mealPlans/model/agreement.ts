@@ -1,10 +1,14 @@
-import { withGroups, type FoodTerm } from '../food/foodTerms';
+import { GROUPS, withGroups, type FoodTerm } from '../food/foodTerms';
 import type { Preferences } from '../preferences';
 
-/** "Beef" and "meat" agree on beef. */
+/** "Cheddar" and "cheese" agree on cheese. "Beef" and "meat" agree on beef: meat is too much to lose. */
 function sharedFoods(one: readonly FoodTerm[], other: readonly FoodTerm[]): FoodTerm[] {
-  const within = (terms: readonly FoodTerm[], groups: readonly FoodTerm[]): FoodTerm[] =>
-    terms.filter((term) => groups.some((group) => withGroups([term]).has(group)));
+  const within = (terms: readonly FoodTerm[], kinds: readonly FoodTerm[]): FoodTerm[] =>
+    terms.flatMap((term) =>
+      kinds
+        .filter((kind) => withGroups([term]).has(kind))
+        .map((kind) => (GROUPS.some((group) => group === kind) ? term : kind)),
+    );
   return [...new Set([...within(one, other), ...within(other, one)])];
 }
 
