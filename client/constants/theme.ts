@@ -52,6 +52,16 @@ export const palettes = { light, dark };
 /** Kept for progress fills and celebration. */
 export const gradient = { from: '#FF4D00', to: '#FF8A00' };
 
+/** Pale and deep shades for muscle tags: fill and text in light, and the other way round in dark. */
+export const tagColors = {
+  red: ['#FDE8E6', '#8C2018'],
+  orange: ['#FEEEDC', '#7A3B06'],
+  green: ['#E3F4E6', '#1B5428'],
+  teal: ['#DDF3F2', '#0E514E'],
+  blue: ['#E2F0FB', '#144A73'],
+  purple: ['#F1E6F9', '#5A2A80'],
+};
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radius = { control: 8, card: 16, round: 999 };
 export const size = { button: 52, input: 48, touch: 44, tile: 40, column: 560 };

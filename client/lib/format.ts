@@ -54,6 +54,7 @@ export function formatTime(time: string): string {
 
 export function numberMessage(problem: NumberProblem, rule: NumberRule, unit = ''): string {
   if (problem === 'tooManyDecimals' && rule.decimals === 0) return t('number.notWhole');
+  if (problem === 'tooManyDecimals' && rule.decimals === 2) return t('number.twoDecimals');
   return t(`number.${problem}`, { min: rule.min, max: `${rule.max} ${unit}`.trim() });
 }
 

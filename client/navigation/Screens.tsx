@@ -5,6 +5,8 @@ import { useAppSelector } from '@/hooks/useStore';
 import { DeleteAccountScreen } from '@/screens/account/DeleteAccountScreen';
 import { DeleteDataScreen } from '@/screens/account/DeleteDataScreen';
 import { SignInScreen } from '@/screens/account/SignInScreen';
+import { ExerciseScreen } from '@/screens/exercises/ExerciseScreen';
+import { LibraryScreen } from '@/screens/exercises/LibraryScreen';
 import { CelebrationScreen } from '@/screens/goals/CelebrationScreen';
 import { GoalDetailScreen } from '@/screens/goals/GoalDetailScreen';
 import { GoalEditorScreen } from '@/screens/goals/GoalEditorScreen';
@@ -18,7 +20,11 @@ import { ReportPlanScreen } from '@/screens/plans/ReportPlanScreen';
 import { DisclaimerTextScreen } from '@/screens/settings/DisclaimerTextScreen';
 import { EditProfileScreen } from '@/screens/settings/EditProfileScreen';
 import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
+import { SplitPreviewScreen } from '@/screens/splits/SplitPreviewScreen';
+import { SplitQuestionsScreen } from '@/screens/splits/SplitQuestionsScreen';
 import { LogWeightScreen } from '@/screens/weight/LogWeightScreen';
+import { SheetEditorScreen } from '@/screens/workouts/SheetEditorScreen';
+import { SheetScreen } from '@/screens/workouts/SheetScreen';
 
 import { CelebrationTrigger } from './CelebrationTrigger';
 import type { StackRoutes } from './routes';
@@ -50,6 +56,7 @@ export function Screens(): ReactElement {
           <Stack.Screen name="DeleteData" getComponent={() => DeleteDataScreen} />
           <Stack.Screen name="MealPlan" getComponent={() => MealPlanScreen} />
           <Stack.Screen name="ShoppingList" getComponent={() => ShoppingListScreen} />
+          <Stack.Screen name="Sheet" getComponent={() => SheetScreen} />
           <Stack.Group screenOptions={{ presentation: 'modal' }}>
             <Stack.Screen name="LogWeight" getComponent={() => LogWeightScreen} />
             <Stack.Screen name="GoalEditor" getComponent={() => GoalEditorScreen} />
@@ -57,6 +64,11 @@ export function Screens(): ReactElement {
             <Stack.Screen name="EditProfile" getComponent={() => EditProfileScreen} />
             <Stack.Screen name="MealPlanForm" getComponent={() => MealPlanFormScreen} />
             <Stack.Screen name="ReportPlan" getComponent={() => ReportPlanScreen} />
+            <Stack.Screen name="SheetEditor" getComponent={() => SheetEditorScreen} />
+            <Stack.Screen name="Library" getComponent={() => LibraryScreen} />
+            <Stack.Screen name="Exercise" getComponent={() => ExerciseScreen} />
+            <Stack.Screen name="SplitQuestions" getComponent={() => SplitQuestionsScreen} />
+            <Stack.Screen name="SplitPreview" getComponent={() => SplitPreviewScreen} />
           </Stack.Group>
         </>
       ) : (

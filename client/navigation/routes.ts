@@ -1,9 +1,12 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { WholeSheet } from '@/lib/database/sheets';
 import type { SavedEntry } from '@/lib/database/weightEntries';
 import type { Intent } from '@shared/accounts/signIn';
 import type { PlanReport } from '@shared/plans/report';
+import type { SplitRequest } from '@shared/splits/request';
+import type { Split } from '@shared/splits/split';
 
 export type TabRoutes = {
   Home: undefined;
@@ -28,6 +31,12 @@ export type StackRoutes = {
   SignIn: { intent: Intent };
   DeleteAccount: undefined;
   DeleteData: undefined;
+  Sheet: { sheetId: string };
+  SheetEditor: { sheet?: WholeSheet; picked?: { id: string; exerciseId: string } } | undefined;
+  Library: { picking: boolean } | undefined;
+  Exercise: { exerciseId: string };
+  SplitQuestions: undefined;
+  SplitPreview: { request: SplitRequest; split: Split };
   MealPlanForm: undefined;
   MealPlan: { planId: string };
   ShoppingList: { planId: string };

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { EARLIEST_YEAR, HEIGHT_CM, NOTE_MAX_LENGTH, SHEET, WEIGHT_KG } from '../limits';
 import { savedMealPlanSchema } from '../meals/mealPlan';
+import { MAX_NOTE_LENGTH } from '../plans/notes';
 import { UNITS } from '../weight/units';
 
 function inUtc(text: string): string {
@@ -55,6 +56,8 @@ const sheet = z.object({
   name: z.string().min(1).max(SHEET.nameLength),
   source: z.enum(['manual', 'generated']),
   dayLabel: z.string().max(SHEET.nameLength).nullable().default(null),
+  /** A generated sheet's advice to see a doctor first. */
+  caution: z.string().max(MAX_NOTE_LENGTH).optional(),
 });
 
 const sheetItem = z.object({

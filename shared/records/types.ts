@@ -8,6 +8,8 @@ export type DataOf<Type extends RecordType> = z.output<(typeof dataSchemas)[Type
 export type Profile = DataOf<'profile'>;
 export type WeightEntry = DataOf<'weightEntry'>;
 export type Goal = DataOf<'goal'>;
+export type Sheet = DataOf<'sheet'>;
+export type SheetItem = DataOf<'sheetItem'>;
 
 /** A record that has not been deleted. */
 export interface Saved<Data> {
