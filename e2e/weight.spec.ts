@@ -1,4 +1,4 @@
-import { drive, expect, test } from './support/app';
+import { drive, expect, NOW, test } from './support/app';
 import { sidewaysPhoto, storedPhotos } from './support/photos';
 import { drifting } from './support/seed';
 
@@ -87,6 +87,8 @@ test('an entry stays on its day after travel', async ({ app, page }) => {
 
 test('a long list loads as it scrolls, and follows edits and deletes', async ({ app, page }) => {
   await app.seed({ entries: [[-200, 83, 'The very first'], ...drifting(90, 90, 82, 80)] });
+  // A list draws more rows only once animations have ended, which they never do on a fixed clock.
+  await page.clock.setSystemTime(NOW);
   await app.tab('Progress');
   await app.sees('91 entries');
   await page.mouse.move(200, 600);
