@@ -27,6 +27,7 @@ import { SheetEditorScreen } from '@/screens/workouts/SheetEditorScreen';
 import { SheetScreen } from '@/screens/workouts/SheetScreen';
 
 import { CelebrationTrigger } from './CelebrationTrigger';
+import { modalOptions, pageOptions, screenLayout } from './presentation';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
 
@@ -37,7 +38,8 @@ export function Screens(): ReactElement {
   const onboarded = useAppSelector((state) => state.records.profile !== null);
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={pageOptions}
+      screenLayout={screenLayout}
       layout={({ children, state }) => (
         <>
           {children}
@@ -57,7 +59,7 @@ export function Screens(): ReactElement {
           <Stack.Screen name="MealPlan" getComponent={() => MealPlanScreen} />
           <Stack.Screen name="ShoppingList" getComponent={() => ShoppingListScreen} />
           <Stack.Screen name="Sheet" getComponent={() => SheetScreen} />
-          <Stack.Group screenOptions={{ presentation: 'modal' }}>
+          <Stack.Group screenOptions={modalOptions}>
             <Stack.Screen name="LogWeight" getComponent={() => LogWeightScreen} />
             <Stack.Screen name="GoalEditor" getComponent={() => GoalEditorScreen} />
             <Stack.Screen name="Celebration" getComponent={() => CelebrationScreen} />
@@ -80,7 +82,7 @@ export function Screens(): ReactElement {
       <Stack.Screen
         name="SignIn"
         navigationKey={String(onboarded)}
-        options={{ presentation: 'modal' }}
+        options={modalOptions}
         getComponent={() => SignInScreen}
       />
     </Stack.Navigator>

@@ -5,8 +5,8 @@ import { App } from '@/App';
 import { fakeDevice } from './fakeDevice';
 
 /** Launches the whole app on a fake device, after `prepare` has put records on it. */
-export async function renderApp(prepare = async (device) => {}) {
-  const device = await fakeDevice({ now: Date.now() }).launch();
+export async function renderApp(prepare = async (device) => {}, options = {}) {
+  const device = await fakeDevice({ now: Date.now(), ...options }).launch();
   await prepare(device);
   render(<App store={device.store} />);
   return device;

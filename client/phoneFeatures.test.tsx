@@ -1,0 +1,78 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+
+import { AI_DISCLAIMER } from '@shared/plans/disclaimer';
+
+import { generateMealPlan } from '../server/services/mealPlans/generateMealPlan';
+import { generateSplit } from '../server/services/splits/generateSplit';
+import { saveProfile } from './store/profile';
+import { press, renderApp, see, type } from './testing/renderApp';
+
+// The phone presets have no network, so the server's own planners answer in its place.
+async function http(method, url, { data } = {}) {
+  if (url === '/ai/meal-plan') return generateMealPlan({ ...data, seed: 1 }).plan;
+  if (url === '/ai/workout-split') return generateSplit({ ...data, seed: 1 }).split;
+  if (url === '/auth/verify') return { token: 'token', userId: 'user' };
+}
+
+const open = () => renderApp((device) => device.run(saveProfile({})), { http });
+
+it('prints a meal plan, shares it under a readable name and drops the printer’s copy', async () => {
+  await open();
+  const printed = new File(Paths.cache, 'printed.pdf');
+  printed.write('%PDF');
+  printToFileAsync.mockResolvedValue({ uri: printed.uri });
+  await press('Meals');
+  await press('New meal plan');
+  await type('Daily calories', '2000');
+  await press('Generate');
+  await press('Export PDF');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled(), { timeout: 20_000 });
+
+  expect(printToFileAsync).toHaveBeenCalledWith({
+    html: expect.stringContaining(AI_DISCLAIMER),
+    width: 595,
+    height: 842,
+  });
+  const [uri, options] = shareAsync.mock.lastCall;
+  expect([new File(uri).name, await new File(uri).text(), options.mimeType]).toEqual([
+    'meal-plan.pdf',
+    '%PDF',
+    'application/pdf',
+  ]);
+  expect(printed.exists).toBe(false);
+});
+
+it('turns six answers into sheets', async () => {
+  const device = await open();
+  await press('Workouts');
+  await press('Personalised plan');
+  for (let step = 0; step < 5; step++) await press('Next');
+  await press('Generate');
+  await see('Weekly sets by muscle');
+  await press('Save');
+  await see('3 sheets saved');
+  expect(device.rows('sheet')).toHaveLength(3);
+});
+
+it('creates an account and deletes it, back to onboarding', async () => {
+  const device = await open();
+  await press('Settings');
+  await press('Create account');
+  await type('Email', 'sam@example.com');
+  await press('Send code');
+  await type('Code', '123456');
+  await press('Create account');
+  await press('Delete account');
+  await type('Type DELETE to confirm', 'DELETE');
+  expect(device.keychain.size).toBe(1);
+  await press('Delete account');
+  await see('Before you start');
+  expect([device.keychain.size, device.rows('profile'), screen.queryByText('Settings')]).toEqual([
+    0,
+    [],
+    null,
+  ]);
+});
