@@ -6,7 +6,7 @@ import { Kysely, SqliteDialect } from 'kysely';
 import { migrate } from './migrations';
 import type { Database, Effort, Tables } from './tables';
 
-/** The most data that is rewritten while a user waits, which takes about half a second. */
+/** The most data that is rewritten while a user waits. */
 const QUICK_REWRITE_BYTES = 64 * 1024 * 1024;
 
 /**
@@ -17,9 +17,32 @@ function scrub(sqlite: Sqlite.Database, effort: Effort): boolean {
   const read = (pragma: string): number => Number(sqlite.pragma(pragma, { simple: true }));
   const bytesInUse = (read('page_count') - read('freelist_count')) * read('page_size');
   const rewrites = effort === 'thorough' || bytesInUse <= QUICK_REWRITE_BYTES;
-  if (rewrites) sqlite.exec('VACUUM');
+  // The copy is as large as the database, so it is made on disk.
+  if (rewrites) {
+    try {
+      sqlite.exec('PRAGMA temp_store = FILE; VACUUM');
+    } finally {
+      sqlite.pragma('temp_store = MEMORY');
+    }
+  }
   const blockedByAReader = read('wal_checkpoint(TRUNCATE)') !== 0;
   return rewrites && !blockedByAReader;
+}
+
+const CACHED_STATEMENTS = 200;
+const CACHED_SQL_LENGTH = 4000;
+
+/** Kysely compiles each statement anew, though pushes repeat the same few. */
+function reuseStatements(sqlite: Sqlite.Database): void {
+  const prepare = sqlite.prepare.bind(sqlite);
+  const cache = new Map<string, Sqlite.Statement>();
+  sqlite.prepare = ((sql: string) => {
+    if (sql.length > CACHED_SQL_LENGTH) return prepare(sql);
+    if (cache.size > CACHED_STATEMENTS) cache.clear();
+    const statement = cache.get(sql) ?? prepare(sql);
+    cache.set(sql, statement);
+    return statement;
+  }) as Sqlite.Database['prepare'];
 }
 
 export async function openSqlite(file: string): Promise<Database> {
@@ -31,6 +54,9 @@ export async function openSqlite(file: string): Promise<Database> {
   sqlite.pragma('secure_delete = ON');
   sqlite.pragma('foreign_keys = ON');
   sqlite.pragma('wal_autocheckpoint = 4000');
+  // Each many-row insert keeps an undo journal, which would otherwise spill into a file.
+  sqlite.pragma('temp_store = MEMORY');
+  reuseStatements(sqlite);
   const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database: sqlite }) });
   await migrate(db);
   // Holding the one connection keeps the scrub out of anybody's transaction.
