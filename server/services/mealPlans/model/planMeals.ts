@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { MealPlan } from '@shared/meals/mealPlan';
 import type { MealPlanRequest } from '@shared/meals/request';
 import type { Engine } from '../../languageModel';
@@ -7,9 +8,17 @@ import type { MealPlanResult } from '../result';
 import { pickDinners } from './pickDinners';
 import { readWithModel } from './readWithModel';
 
+/** Dinners picked for taste share fewer ingredients than the planner's own. */
+const MAX_SHOPPING_GROWTH = 1.1;
+
+function foodsToBuy({ days }: MealPlan): number {
+  const items = days.flatMap(({ meals }) => meals.flatMap((meal) => meal.items));
+  return new Set(items.map(({ food }) => food)).size;
+}
+
 /** Every miss on balance, variety, likes or time is a caution, so a new one means a worse week. */
 function isNoWorse(plan: MealPlan, other: MealPlan): boolean {
-  return plan.cautions.every((caution) => other.cautions.includes(caution));
+  return plan.cautions.every((caution) => other.cautions.includes(caution)) && foodsToBuy(plan) <= MAX_SHOPPING_GROWTH * foodsToBuy(other);
 }
 
 /** The planner's own menu, improved by each of the model's proposals that does no harm. */
@@ -30,8 +39,12 @@ export async function planMeals(
 
     const shortlist = dinnerShortlist(request, reading.preferences);
     const dinnerIds = await pickDinners(shortlist, readRequest(request, reading).preferences, ask);
-    if (dinnerIds.length === 0) return read;
-    const picked = generateMealPlan(request, { ...reading, dinnerIds });
-    return picked.ok && isNoWorse(picked.plan, read.plan) ? picked : read;
+    for (let count = dinnerIds.length; count > 0; count -= 1) {
+      const picked = generateMealPlan(request, { ...reading, dinnerIds: dinnerIds.slice(0, count) });
+      if (picked.ok && isNoWorse(picked.plan, read.plan)) return picked;
+      // Planning is synchronous, and other requests are waiting.
+      await nextTurn();
+    }
+    return read;
   });
 }
