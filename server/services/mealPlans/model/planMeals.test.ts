@@ -84,14 +84,17 @@ describe('picking dinners with a model', () => {
     expect(validateMenu(plan, plan.preferences)).toEqual({ violations: [], shortfalls: [] });
   });
 
-  it.each([1200, 2000, 3000, 4500])('adds no caution and few foods at %i kcal', async (calories) => {
-    const request = { calories, restrictions: ['vegetarian'], budget: 'low', seed: calories };
-    const model = scriptedModel(({ schema }) => lastOfEachNight(schema.properties));
-    const plan = planOf(await planMeals(request, createEngine(model), patient));
-    const countFoods = (menu) => new Set(foodsOf(menu).split('\n')).size;
-    expect(makePlan(request).cautions).toEqual(expect.arrayContaining(plan.cautions));
-    expect(countFoods(plan)).toBeLessThanOrEqual(1.1 * countFoods(makePlan(request)));
-  });
+  it.each([1200, 2000, 3000, 4500])(
+    'adds no caution and few foods at %i kcal',
+    async (calories) => {
+      const request = { calories, restrictions: ['vegetarian'], budget: 'low', seed: calories };
+      const model = scriptedModel(({ schema }) => lastOfEachNight(schema.properties));
+      const plan = planOf(await planMeals(request, createEngine(model), patient));
+      const countFoods = (menu) => new Set(foodsOf(menu).split('\n')).size;
+      expect(makePlan(request).cautions).toEqual(expect.arrayContaining(plan.cautions));
+      expect(countFoods(plan)).toBeLessThanOrEqual(1.1 * countFoods(makePlan(request)));
+    },
+  );
 
   it('ignores picks from outside the shortlist', async () => {
     const { plan } = await planWith(['vegan'], '', '', () => ({ dinners: Array(7).fill('Steak') }));

@@ -18,7 +18,10 @@ function foodsToBuy({ days }: MealPlan): number {
 
 /** Every miss on balance, variety, likes or time is a caution, so a new one means a worse week. */
 function isNoWorse(plan: MealPlan, other: MealPlan): boolean {
-  return plan.cautions.every((caution) => other.cautions.includes(caution)) && foodsToBuy(plan) <= MAX_SHOPPING_GROWTH * foodsToBuy(other);
+  return (
+    plan.cautions.every((caution) => other.cautions.includes(caution)) &&
+    foodsToBuy(plan) <= MAX_SHOPPING_GROWTH * foodsToBuy(other)
+  );
 }
 
 /** The planner's own menu, improved by each of the model's proposals that does no harm. */
@@ -40,7 +43,10 @@ export async function planMeals(
     const shortlist = dinnerShortlist(request, reading.preferences);
     const dinnerIds = await pickDinners(shortlist, readRequest(request, reading).preferences, ask);
     for (let count = dinnerIds.length; count > 0; count -= 1) {
-      const picked = generateMealPlan(request, { ...reading, dinnerIds: dinnerIds.slice(0, count) });
+      const picked = generateMealPlan(request, {
+        ...reading,
+        dinnerIds: dinnerIds.slice(0, count),
+      });
       if (picked.ok && isNoWorse(picked.plan, read.plan)) return picked;
       // Planning is synchronous, and other requests are waiting.
       await nextTurn();
