@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
@@ -45,7 +45,7 @@ it('prints a meal plan, shares it under a readable name and drops the printer’
   expect(printed.exists).toBe(false);
 });
 
-it('turns six answers into sheets', async () => {
+it('turns six answers into sheets, and starts one', async () => {
   const device = await open();
   await press('Workouts');
   await press('Personalised plan');
@@ -55,6 +55,14 @@ it('turns six answers into sheets', async () => {
   await press('Save');
   await see('3 sheets saved');
   expect(device.rows('sheet')).toHaveLength(3);
+
+  await press(/Monday · AI plan/);
+  await press('Start');
+  fireEvent.press(await screen.findByLabelText('Set 1 done', {}, { timeout: 20_000 }));
+  await see('+15 s');
+  expect(device.alertAt).toBeGreaterThan(device.now);
+  fireEvent.press(screen.getByLabelText('Skip rest'));
+  await waitFor(() => expect(device.alertAt).toBeNull());
 });
 
 it('creates an account and deletes it, back to onboarding', async () => {

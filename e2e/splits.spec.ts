@@ -57,6 +57,9 @@ test('acceptance 8: three home sheets, saved once, that reach a second device', 
   await other.sees(AI_DISCLAIMER);
   await other.tap('Edit');
   await other.sees('Edit sheet', AI_DISCLAIMER);
+  await other.tap('Close');
+  await other.tap('Start');
+  await other.sees('Exercise 1 of', AI_DISCLAIMER);
   await other.page.close();
 });
 

@@ -20,6 +20,7 @@ const light = {
   errorFill: '#D32F2F',
   errorTint: '#FEF5F5',
   done: '#34C759',
+  onDone: '#0B3317',
   doneText: '#1B7A36',
   scrim: 'rgba(0, 0, 0, 0.5)',
   shadow: '0 2px 8px rgba(0, 0, 0, 0.06)',

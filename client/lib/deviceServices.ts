@@ -5,6 +5,7 @@ import { apiAddress } from './api/address';
 import { createHttp } from './api/http';
 import { connect } from './database/connection';
 import { openDatabase } from './database/open';
+import { alerts } from './device/alerts';
 import { photoFolder } from './device/photoFolder';
 import { scratch } from './device/scratch';
 import { tokenStore } from './device/tokenStore';
@@ -17,6 +18,7 @@ export function deviceServices(): Services {
     keyValues: AsyncStorage,
     tokens: tokenStore,
     scratch,
+    alerts,
     http: createHttp(apiAddress()),
     newId: randomUUID,
     now: () => Date.now(),

@@ -42,6 +42,12 @@ export interface Scratch {
   clear(): Promise<void>;
 }
 
+export interface Alerts {
+  /** Replaces any earlier alert. It does nothing if notifications are not allowed. */
+  scheduleRestEnd(time: number): Promise<void>;
+  clear(): Promise<void>;
+}
+
 /** Everything outside the store that it acts on. Tests supply their own hardware and clock. */
 export interface Services {
   database: Database;
@@ -49,6 +55,7 @@ export interface Services {
   keyValues: KeyValueStore;
   tokens: TokenStore;
   scratch: Scratch;
+  alerts: Alerts;
   http: Http;
   newId(): string;
   now(): number;

@@ -1,9 +1,11 @@
 import { exerciseById, takesLoad, type Exercise } from '@shared/exercises';
+import type { SetLog } from '@shared/records/types';
 import { workoutMinutes, type Dose } from '@shared/splits/length';
 import { loadText } from '@shared/weight/load';
 import type { Unit } from '@shared/weight/units';
 
 import type { WholeSheet } from './database/sheets';
+import type { Workout } from './database/workouts';
 import { t } from './i18n';
 
 export interface PlannedItem extends Dose {
@@ -63,4 +65,26 @@ export function sheetHeading({ data, items }: WholeSheet): {
 
 export function equipmentText({ equipment }: Exercise): string {
   return equipment.map((piece) => t(`equipment.${piece}`)).join(', ') || t('equipment.none');
+}
+
+/** "10 × 40": reps by load, or the reps alone when there was no load. */
+export function setText({ exerciseId, reps, loadKg }: SetLog, unit: Unit): string {
+  const amount = t(`dose.${exerciseById(exerciseId)?.measure ?? 'reps'}`, { amount: reps });
+  return loadKg > 0 ? `${amount} × ${loadText(loadKg, unit)}` : amount;
+}
+
+/** A workout's sets, exercise by exercise. */
+export function setsByExercise({ sets }: Workout): { exerciseId: string; sets: Workout['sets'] }[] {
+  const groups = new Map<string, { exerciseId: string; sets: Workout['sets'] }>();
+  for (const set of sets) {
+    const { exerciseId, order } = set.data;
+    const group = groups.get(`${order} ${exerciseId}`) ?? { exerciseId, sets: [] };
+    group.sets.push(set);
+    groups.set(`${order} ${exerciseId}`, group);
+  }
+  return [...groups.values()];
+}
+
+export function workoutName({ data }: Workout): string {
+  return data.sheet?.name ?? t('recordType.session');
 }

@@ -8,6 +8,7 @@ import { useMemo, type ReactElement } from 'react';
 
 import { Queries } from '@/components/app/Queries';
 import { Recovery } from '@/components/app/Recovery';
+import { RestAlarm } from '@/components/live/RestAlarm';
 import { Toasts } from '@/components/ui/Toasts';
 import { fonts } from '@/constants/theme';
 import { usePalette } from '@/hooks/usePalette';
@@ -54,6 +55,7 @@ export function Root(): ReactElement | null {
       <Queries>
         <Screens />
       </Queries>
+      <RestAlarm />
       <Toasts />
     </NavigationContainer>
   );

@@ -23,6 +23,8 @@ import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
 import { SplitPreviewScreen } from '@/screens/splits/SplitPreviewScreen';
 import { SplitQuestionsScreen } from '@/screens/splits/SplitQuestionsScreen';
 import { LogWeightScreen } from '@/screens/weight/LogWeightScreen';
+import { LiveWorkoutScreen } from '@/screens/workouts/LiveWorkoutScreen';
+import { PastWorkoutsScreen } from '@/screens/workouts/PastWorkoutsScreen';
 import { SheetEditorScreen } from '@/screens/workouts/SheetEditorScreen';
 import { SheetScreen } from '@/screens/workouts/SheetScreen';
 
@@ -59,6 +61,8 @@ export function Screens(): ReactElement {
           <Stack.Screen name="MealPlan" getComponent={() => MealPlanScreen} />
           <Stack.Screen name="ShoppingList" getComponent={() => ShoppingListScreen} />
           <Stack.Screen name="Sheet" getComponent={() => SheetScreen} />
+          <Stack.Screen name="LiveWorkout" getComponent={() => LiveWorkoutScreen} />
+          <Stack.Screen name="PastWorkouts" getComponent={() => PastWorkoutsScreen} />
           <Stack.Group screenOptions={modalOptions}>
             <Stack.Screen name="LogWeight" getComponent={() => LogWeightScreen} />
             <Stack.Screen name="GoalEditor" getComponent={() => GoalEditorScreen} />

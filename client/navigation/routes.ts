@@ -33,6 +33,8 @@ export type StackRoutes = {
   DeleteData: undefined;
   Sheet: { sheetId: string };
   SheetEditor: { sheet?: WholeSheet; picked?: { id: string; exerciseId: string } } | undefined;
+  LiveWorkout: undefined;
+  PastWorkouts: undefined;
   Library: { picking: boolean } | undefined;
   Exercise: { exerciseId: string };
   SplitQuestions: undefined;

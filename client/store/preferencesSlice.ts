@@ -4,6 +4,7 @@ import type { Equipment } from '@shared/exercises/exercise';
 import type { Activity } from '@shared/meals/calories';
 import type { Budget, PresetRestriction } from '@shared/meals/request';
 import type { SplitRequest } from '@shared/splits/request';
+import type { Unit } from '@shared/weight/units';
 
 export interface MealAnswers {
   /** Null while the form follows the suggestion. */
@@ -21,17 +22,32 @@ export interface SplitAnswers extends Omit<SplitRequest, 'minutesPerSession' | '
   weightGoalId: string | null;
 }
 
+export interface Rest {
+  startedAt: number;
+  endsAt: number;
+}
+
+export interface TypedSet {
+  load: string;
+  reps: string;
+}
+
 /** Small settings that belong to this device and are never synced. */
 export interface Preferences {
   celebratedGoalIds: string[];
   mealAnswers: MealAnswers;
   splitAnswers: SplitAnswers;
+  /** The draft of the workout in progress: its rest, and what is typed in each set not yet ticked. */
+  rest: Rest | null;
+  typedSets: Record<string, Partial<TypedSet> & { unit: Unit }>;
   /** What is ticked on the shopping list last used. */
   basket: { planId: string; foods: string[] };
 }
 
 const initialState: Preferences = {
   celebratedGoalIds: [],
+  rest: null,
+  typedSets: {},
   mealAnswers: {
     typedCalories: null,
     activity: 'light',

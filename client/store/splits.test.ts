@@ -1,14 +1,12 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect, it } from 'vitest';
 
 import { fakeDevice } from '@/testing/fakeDevice';
 import { exercises } from '@shared/exercises';
 import { loadText, parseLoad } from '@shared/weight/load';
 
-import { commit } from './commit';
 import { loadSheets, writeSheet } from './sheets';
 import { saveSplit } from './splits';
+import { closeWorkout, loadOpenWorkout, loadPastWorkouts, markSet, startWorkout } from './workouts';
 
 const [press, fly] = exercises.map(({ id }) => id);
 const item = (exerciseId, order = 0) => ({
@@ -26,26 +24,22 @@ const split = {
 
 it('fills in the last load really lifted, and otherwise none', async () => {
   const device = await fakeDevice().launch();
-  const set = (loadKg, day, done) => ({
-    type: 'setLog',
-    id: randomUUID(),
-    updatedAt: '2026-06-10T00:00:00.000Z',
-    data: {
-      sessionId: randomUUID(),
-      exerciseId: press,
-      setIndex: 0,
-      reps: 8,
-      loadKg,
-      done,
-      doneAt: done ? `2026-06-0${day}T10:00:00Z` : null,
-    },
-  });
-  await device.run(
-    commit(() => [set(45, 1, true), set(42.5, 3, true), set(40, 2, true), set(90, 4, false)]),
-  );
   await device.run(saveSplit(split, false));
+  for (const [loadKg, ending] of [
+    [45, 'finished'],
+    [42.5, 'finished'],
+    [90, 'abandoned'],
+  ]) {
+    device.now += 1000;
+    await device.run(startWorkout((await device.run(loadSheets()))[0]));
+    const { sets } = await device.run(loadOpenWorkout());
+    await device.run(markSet(sets[0].id, { reps: 8, loadKg }));
+    await device.run(closeWorkout(ending));
+  }
+  await device.run(saveSplit(split, true));
   const [{ items }] = await device.run(loadSheets());
   expect(items.map(({ data }) => data.loadKg)).toEqual([42.5, 0]);
+  expect(await device.run(loadPastWorkouts(0))).toHaveLength(2);
 });
 
 it('replaces generated sheets and their items, but not the user’s own', async () => {

@@ -1,5 +1,6 @@
 import { InvalidReply } from '@/lib/api/invalidReply';
-import { readLastLoads, readSheets } from '@/lib/database/sheets';
+import { readSheets } from '@/lib/database/sheets';
+import { readLastLoads } from '@/lib/database/workouts';
 import { acceptSplit } from '@shared/splits/acceptSplit';
 import type { SplitRequest } from '@shared/splits/request';
 import type { Split } from '@shared/splits/split';
@@ -25,10 +26,14 @@ export const generateSplit =
     }
   };
 
+function exerciseIdsOf({ sheets }: Split): string[] {
+  return sheets.flatMap(({ items }) => items.map(({ exerciseId }) => exerciseId));
+}
+
 export const loadLastLoads =
-  (): Thunk<Record<string, number>> =>
+  (split: Split): Thunk<Record<string, number>> =>
   (_dispatch, _getState, { database }) =>
-    database.use(readLastLoads);
+    database.use((sql) => readLastLoads(sql, exerciseIdsOf(split)));
 
 /** Makes the split's sheets in one write. Loads are the user's own last ones, never the reply's. */
 export const saveSplit =
@@ -36,7 +41,7 @@ export const saveSplit =
   (dispatch, _getState, services) =>
     dispatch(
       commit(async (_records, sql) => {
-        const loads = await readLastLoads(sql);
+        const loads = await readLastLoads(sql, exerciseIdsOf(split));
         const earlier = replaceEarlier ? await readSheets(sql) : [];
         const caution = split.seeDoctorFirst ? split.cautions[0] : undefined;
         return [

@@ -54,6 +54,10 @@ export function fakeDevice({
       write: (token) => void keychain.set('token', token),
       remove: () => void keychain.delete('token'),
     }),
+    alerts: watched('alerts', {
+      scheduleRestEnd: (time) => void (device.alertAt = time),
+      clear: () => void (device.alertAt = null),
+    }),
     scratch: {
       ...watched('scratch', { clear: () => shared.clear() }),
       create(name) {
@@ -79,6 +83,7 @@ export function fakeDevice({
     shared,
     now,
     store: null,
+    alertAt: null,
     intercept: (name, proceed) => proceed(),
     rows: (type) =>
       sql.native.prepare('SELECT * FROM records WHERE type = ? ORDER BY id').all(type),

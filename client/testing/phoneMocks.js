@@ -31,3 +31,4 @@ for (const picker of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'Materia
 jest.mock('expo-network', () => ({ useNetworkState: () => ({ isConnected: true }) }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('expo-audio', () => ({}));

@@ -72,6 +72,8 @@ const sheetItem = z.object({
 
 const session = z.object({
   sheetId: recordId,
+  /** The sheet as it was, so that editing or deleting it keeps the history. */
+  sheet: sheet.optional(),
   startedAt: instant,
   finishedAt: instant.nullable().default(null),
   status: z.enum(['in_progress', 'finished', 'abandoned']),
@@ -80,6 +82,9 @@ const session = z.object({
 const setLog = z.object({
   sessionId: recordId,
   exerciseId,
+  /** The exercise's place in the workout, and the rest that follows this set. */
+  order: z.int().min(0).max(1000).optional(),
+  restSec: within(SHEET.restSec).int().optional(),
   setIndex: z.int().min(0).max(1000),
   reps: within(SHEET.reps).int(),
   loadKg: within(SHEET.loadKg),

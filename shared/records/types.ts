@@ -8,6 +8,8 @@ export type DataOf<Type extends RecordType> = z.output<(typeof dataSchemas)[Type
 export type Profile = DataOf<'profile'>;
 export type WeightEntry = DataOf<'weightEntry'>;
 export type Goal = DataOf<'goal'>;
+export type WorkoutSession = DataOf<'session'>;
+export type SetLog = DataOf<'setLog'>;
 export type Sheet = DataOf<'sheet'>;
 export type SheetItem = DataOf<'sheetItem'>;
 

@@ -20,6 +20,12 @@ export const MIGRATIONS: readonly string[] = [
   ) WHERE type = 'weightEntry' AND deleted = 0;
   CREATE INDEX photo_files ON records (photoFile) WHERE photoFile IS NOT NULL;
   CREATE INDEX unsynced ON records (syncState) WHERE syncState <> 'synced';
+  CREATE INDEX sessions_by_status ON records (data ->> 'status', data ->> 'startedAt')
+    WHERE type = 'session' AND deleted = 0;
+  CREATE INDEX sets_by_session ON records (data ->> 'sessionId')
+    WHERE type = 'setLog' AND deleted = 0;
+  CREATE INDEX sets_by_exercise ON records (data ->> 'exerciseId', data ->> 'doneAt')
+    WHERE type = 'setLog' AND deleted = 0;
   CREATE TABLE device_state (name TEXT PRIMARY KEY, value TEXT NOT NULL);
   `,
 ];

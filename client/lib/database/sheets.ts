@@ -18,15 +18,3 @@ export async function readSheets(sql: Sql): Promise<WholeSheet[]> {
   for (const item of items) byId.get(item.data.sheetId)?.items.push(item);
   return sheets;
 }
-
-/** The load of the last set done of each exercise, by exercise id. */
-export async function readLastLoads(sql: Sql): Promise<Record<string, number>> {
-  // With max(), SQLite takes the other columns from the row that holds the maximum.
-  const rows = await sql.getAllAsync<{ exerciseId: string; loadKg: number }>(
-    `SELECT data ->> 'exerciseId' AS exerciseId, data ->> 'loadKg' AS loadKg,
-            max(coalesce(data ->> 'doneAt', updatedAt))
-     FROM records WHERE type = 'setLog' AND deleted = 0 AND data ->> 'done' GROUP BY exerciseId`,
-    [],
-  );
-  return Object.fromEntries(rows.map(({ exerciseId, loadKg }) => [exerciseId, loadKg]));
-}

@@ -24,8 +24,10 @@ export function SplitPreviewScreen({
   const { request } = route.params;
   const dispatch = useAppDispatch();
   const generation = useGeneration();
-  const loads = useLiveRead('lastLoads', loadLastLoads).data;
   const [split, setSplit] = useState(route.params.split);
+  const loads = useLiveRead(`lastLoads ${JSON.stringify(split.sheets)}`, () =>
+    loadLastLoads(split),
+  ).data;
   const [swapping, setSwapping] = useState<[number, number] | null>(null);
   const { injuries: _ownWords, ...answers } = request;
 

@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 
+import { StartButton } from '@/components/live/StartButton';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { DeleteButton } from '@/components/ui/DeleteButton';
@@ -31,6 +32,7 @@ export function SheetScreen({ route, navigation }: RouteProps<'Sheet'>): ReactEl
       kind="page"
       title={t('recordType.sheet')}
       onBack={navigation.goBack}
+      footer={sheet && <StartButton sheet={sheet} />}
       headerAction={
         sheet && (
           <Button

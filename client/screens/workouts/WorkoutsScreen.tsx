@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
+import { ResumeCard } from '@/components/live/ResumeCard';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/layout';
+import { LinkCard } from '@/components/ui/LinkCard';
 import { ReadFailure } from '@/components/ui/ReadFailure';
 import { Screen, screenStyles } from '@/components/ui/Screen';
 import { DayHeading } from '@/components/workouts/DayHeading';
@@ -60,6 +62,14 @@ export function WorkoutsScreen(): ReactElement {
       <FlatList
         data={read.data && [...read.data].sort(inWeekOrder)}
         contentContainerStyle={screenStyles.content}
+        ListHeaderComponent={<ResumeCard />}
+        ListFooterComponent={
+          <LinkCard
+            icon="clock"
+            label={t('past.title')}
+            onPress={() => navigation.navigate('PastWorkouts')}
+          />
+        }
         ListEmptyComponent={
           read.data ? (
             <EmptyState

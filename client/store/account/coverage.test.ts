@@ -12,6 +12,7 @@ const STORAGE_APIS =
 const COVERED = {
   'lib/database/open.ts': ["openDatabaseAsync('tracker.db')"],
   'lib/deviceServices.ts': [],
+  'lib/device/alerts.ts': [],
   'lib/device/discardFile.ts': ['Paths.cache'],
   'lib/device/photoFolder.ts': ["Paths.document, 'photos'"],
   'lib/device/photoFolder.web.ts': ["getDirectoryHandle('photos'"],

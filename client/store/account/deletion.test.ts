@@ -11,6 +11,7 @@ import { jpegOf } from '@/testing/fakeDevice';
 import { exportData } from '../exportData';
 import { markCelebrated } from '../goals';
 import { saveProfile } from '../profile';
+import { restFor } from '../rest';
 import { syncNow } from '../sync/sync';
 import { deleteAccount, deleteDeviceAndBackup, deleteDeviceData } from './deletion';
 
@@ -24,17 +25,25 @@ async function livedIn(options) {
   await phone.run(saveProfile({ heightCm: 175 }));
   await log(phone, 80, { note: '=a private note', photo: 'mirror' });
   await phone.run(markCelebrated('some goal'));
+  await phone.run(restFor(60));
   await download(phone);
   return { phone, email };
 }
 
-function remains({ sql, files, settings, keychain, shared }) {
+function remains({ sql, files, settings, keychain, shared, alertAt }) {
   const tables = sql.native
     .prepare(`SELECT name FROM sqlite_schema WHERE type = 'table'`)
     .pluck()
     .all();
   const rows = tables.flatMap((table) => sql.native.prepare(`SELECT * FROM ${table}`).all());
-  return [...rows, ...files.keys(), ...settings.keys(), ...keychain.keys(), ...shared.keys()];
+  return [
+    ...rows,
+    ...files.keys(),
+    ...settings.keys(),
+    ...keychain.keys(),
+    ...shared.keys(),
+    ...(alertAt ? [alertAt] : []),
+  ];
 }
 
 const accountExists = async (email) =>

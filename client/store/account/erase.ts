@@ -14,6 +14,7 @@ const ERASERS: Record<
   (services: Services) => Promise<void>
 > = {
   tokens: ({ tokens }) => tokens.remove(),
+  alerts: ({ alerts }) => alerts.clear(),
   scratch: ({ scratch }) => scratch.clear(),
   async photos({ photos }) {
     for (const name of await photos.list()) await photos.remove(name);
