@@ -3,7 +3,7 @@ import type { MealPlanRequest } from '@shared/meals/request';
 import type { Cuisine } from './food/dishes';
 import { readRequest } from './generateMealPlan';
 import { openingsFor } from './planner/candidates';
-import { seededRandom } from './planner/random';
+import { seededRandom } from '../plans/random';
 
 const SHORTLIST_LENGTH = 16;
 

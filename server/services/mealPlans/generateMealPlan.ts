@@ -1,12 +1,13 @@
 import type { SavedPreferences } from '@shared/meals/mealPlan';
 import { isPresetRestriction, type MealPlanRequest } from '@shared/meals/request';
 import { AI_DISCLAIMER } from '@shared/plans/disclaimer';
+import { bounded } from '../plans/noteText';
 import { bestDraft } from './bestDraft';
 import { readRestrictions, type Reading } from './freeText/readRestrictions';
-import { bounded, cautionsFor, restrictionLabels, understoodNotes } from './notes';
+import { cautionsFor, restrictionLabels, understoodNotes } from './notes';
 import { openingsFor, type Brief } from './planner/candidates';
 import { planWeek } from './planner/planWeek';
-import { seededRandom } from './planner/random';
+import { seededRandom } from '../plans/random';
 import { mergePreferences, type Preferences } from './preferences';
 import { noPlan, type MealPlanResult } from './result';
 

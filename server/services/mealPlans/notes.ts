@@ -1,5 +1,5 @@
 import type { MealPlan, MenuDay } from '@shared/meals/mealPlan';
-import { MAX_NOTES } from '@shared/plans/notes';
+import { bounded, capitalised, list } from '../plans/noteText';
 import {
   DISH_KIND_NAMES,
   DISH_KINDS,
@@ -28,15 +28,7 @@ const HEALTH_CAUTIONS: Record<Exclude<HealthFlag, 'allergy'>, string> = {
     'This menu is not adapted to any medical condition or medicine. See your doctor or dietitian before following it.',
 };
 
-const list = (words: readonly string[]): string => new Intl.ListFormat('en-GB').format(words);
-const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 const cuisineName = (cuisine: string): string => cuisine.split(' ').map(capitalised).join(' ');
-
-/** Keeps a list within the reply's limit without dropping the fact that there was more. */
-export function bounded(notes: readonly string[]): string[] {
-  if (notes.length <= MAX_NOTES) return [...notes];
-  return [...notes.slice(0, MAX_NOTES - 1), `and ${notes.length - MAX_NOTES + 1} more`];
-}
 
 export function restrictionLabels({ diets, exclusions, avoidedCuisines }: Preferences): string[] {
   return [

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import type { SavedPreferences } from '@shared/meals/mealPlan';
 import { PRESET_RESTRICTIONS } from '@shared/meals/request';
+import { union } from '../plans/vocabulary';
 import { CUISINES } from './food/dishes';
 import { FOOD_TERMS } from './food/foodTerms';
 
@@ -40,15 +41,6 @@ export function noPreferences(): Preferences {
     healthFlags: [],
     maxMinutes: null,
   };
-}
-
-function union<Term extends string>(
-  vocabulary: readonly Term[],
-  first: readonly Term[],
-  second: readonly string[] = [],
-): Term[] {
-  const known = second.filter((term): term is Term => vocabulary.some((word) => word === term));
-  return [...new Set([...first, ...known])];
 }
 
 /**

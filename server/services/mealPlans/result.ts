@@ -1,4 +1,7 @@
 import type { MealPlan } from '@shared/meals/mealPlan';
+import type { NoPlan as NoPlanOf } from '../plans/noPlan';
+
+export { noPlan } from '../plans/noPlan';
 
 export type NoPlanCause =
   /** The restrictions leave no dish for one of the day's sittings. */
@@ -10,15 +13,6 @@ export type NoPlanCause =
   /** The plan sent for a swap or a redo does not pass the validator. */
   | 'invalid_plan';
 
-export interface NoPlan {
-  ok: false;
-  cause: NoPlanCause;
-  /** Written for the user. */
-  message: string;
-}
+export type NoPlan = NoPlanOf<NoPlanCause>;
 
 export type MealPlanResult = { ok: true; plan: MealPlan } | NoPlan;
-
-export function noPlan(cause: NoPlanCause, message: string): NoPlan {
-  return { ok: false, cause, message };
-}

@@ -5,7 +5,7 @@ import { readRequest } from './generateMealPlan';
 import { cautionsFor, understoodNotes } from './notes';
 import { openingsFor, type Opening } from './planner/candidates';
 import { planDay } from './planner/planDay';
-import { seededRandom } from './planner/random';
+import { seededRandom } from '../plans/random';
 import { openingsForRedo, openingsForSwap } from './planner/revisions';
 import { noPlan, type MealPlanResult } from './result';
 import { validateMenu } from './validator/validateMenu';

@@ -1,3 +1,4 @@
+import { stemPhrase } from '../../plans/words';
 import { CUISINES, type Cuisine } from '../food/dishes';
 import { FOOD_TERMS, type FoodTerm } from '../food/foodTerms';
 import type { Diet, HealthFlag } from '../preferences';
@@ -20,27 +21,11 @@ export type Meaning =
   | { kind: 'time'; minutes: number }
   | { kind: Cue | 'comma' | 'unknown' };
 
-export const WORD_PATTERN = /\p{L}[\p{L}\p{M}'’]*|\d+|\p{Extended_Pictographic}|[,&/+]/gu;
-
-/** Lower case, unaccented and singular. The stem need not be a word, only the same on both sides. */
-export function stem(word: string): string {
-  const plain = word
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\p{M}'’]/gu, '');
-  // "Veggie" is a diet and "veggies" are food, so those two stay apart.
-  if (plain.length <= 3 || plain === 'veggie') return plain;
-  return plain
-    .replace(/ies?$/, 'y')
-    .replace(/(o|ch|sh)es$/, '$1')
-    .replace(/([^s])s$/, '$1');
-}
-
 function buildLexicon(): Map<string, Meaning> {
   const lexicon = new Map<string, Meaning>();
   const define = (phrases: string, meaning: Meaning): void => {
     for (const phrase of phrases.split(', ')) {
-      lexicon.set((phrase.match(WORD_PATTERN) ?? []).map(stem).join(' '), meaning);
+      lexicon.set(stemPhrase(phrase), meaning);
     }
   };
   for (const [cue, words] of Object.entries(CUE_WORDS)) define(words, { kind: cue as Cue });

@@ -1,4 +1,5 @@
 import { freeTextOf, isPresetRestriction } from '@shared/meals/request';
+import { NOTHING_TO_SAY, unknownRuns } from '../../plans/tokeniser';
 import { ALLERGENS, withGroups, type FoodTerm } from '../food/foodTerms';
 import { mergePreferences, noPreferences, type Preferences } from '../preferences';
 import { clausesOf, statesFact, warns, type Clause } from './clauses';
@@ -11,8 +12,6 @@ export interface Reading {
   /** The user's own words. */
   notUnderstood: string[];
 }
-
-const NOTHING_TO_SAY = /^\s*(none|nothing|nope|no|n\/?a)[\s.!]*$/i;
 
 /** An allergy to cashews or cod is taken as an allergy to tree nuts or fish. */
 function allergenFamilies(terms: readonly FoodTerm[]): FoodTerm[] {
@@ -83,19 +82,8 @@ function recordClause(reading: Reading, clause: Clause, previous: Clause | undef
     warns(previous) &&
     previous.tokens.some(({ kind }) => kind === 'food');
   if (liftsBan) reading.notUnderstood.push(`except ${clause.text}`);
-  else if (statesFact(clause)) reading.notUnderstood.push(...unknownRuns(clause));
+  else if (statesFact(clause)) reading.notUnderstood.push(...unknownRuns(clause.tokens));
   else if (unknown || (warns(clause) && !clause.retracts)) reading.notUnderstood.push(clause.text);
-}
-
-/** Unknown words in a clause that was otherwise read, with neighbours kept together. */
-function unknownRuns({ tokens }: Clause): string[] {
-  const runs: string[][] = [];
-  tokens.forEach(({ kind, text }, index) => {
-    if (kind !== 'unknown') return;
-    if (tokens[index - 1]?.kind === 'unknown') runs.at(-1)?.push(text);
-    else runs.push([text]);
-  });
-  return runs.map((run) => run.join(' '));
 }
 
 function recordText(reading: Reading, text: string): void {

@@ -1,15 +1,11 @@
-import { LEXICON, stem, WORD_PATTERN, type Meaning } from './lexicon';
-import { correctSpelling } from './spelling';
+import { tokeniser, type Token as TokenOf } from '../../plans/tokeniser';
+import { LEXICON, type Meaning } from './lexicon';
 
-export type Token = Meaning & {
-  /** As the user typed it. */
-  text: string;
-  start: number;
-  /** The meaning rests on a spelling correction. */
-  guessed: boolean;
-};
+export type Token = TokenOf<Meaning>;
 
-const LONGEST_PHRASE = Math.max(...[...LEXICON.keys()].map((phrase) => phrase.split(' ').length));
+// A guess must never turn a warning into permission, so these are matched exactly or not at all.
+const NEVER_GUESSED = new Set(['like', 'fine', 'filler', 'nothingToAvoid', 'pronoun', 'time']);
+
 const DURATION = /^(\d{1,3}) (?:(min|minute)|hour|hr|h)$/;
 
 function meaningOf(phrase: string): Meaning | undefined {
@@ -19,33 +15,9 @@ function meaningOf(phrase: string): Meaning | undefined {
   return minutes >= 1 && minutes <= 240 ? { kind: 'time', minutes } : undefined;
 }
 
-/** Cuts a sentence into the longest phrases that the word list knows, and unknown words. */
-export function tokenise(sentence: string): Token[] {
-  const words = [...sentence.matchAll(WORD_PATTERN)].map((match) => {
-    const typed = stem(match[0]);
-    return {
-      typed,
-      stem: correctSpelling(typed),
-      start: match.index,
-      end: match.index + match[0].length,
-    };
-  });
-  const tokens: Token[] = [];
-  while (words.length > 0) {
-    let length = Math.min(LONGEST_PHRASE, words.length);
-    const lookUp = (): Meaning | undefined =>
-      meaningOf(
-        words
-          .slice(0, length)
-          .map((word) => word.stem)
-          .join(' '),
-      );
-    while (length > 1 && !lookUp()) length -= 1;
-    const meaning = lookUp() ?? { kind: 'unknown' };
-    const taken = words.splice(0, length);
-    const start = taken[0]?.start ?? 0;
-    const guessed = taken.some((word) => word.stem !== word.typed);
-    tokens.push({ ...meaning, text: sentence.slice(start, taken.at(-1)?.end), start, guessed });
-  }
-  return tokens;
-}
+export const tokenise = tokeniser({
+  lexicon: LEXICON,
+  meaningOf,
+  isGuessable: (meaning) =>
+    !NEVER_GUESSED.has(meaning.kind) && (meaning.kind !== 'food' || meaning.terms.length > 0),
+});

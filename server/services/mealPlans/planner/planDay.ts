@@ -5,7 +5,7 @@ import type { Candidate, Opening } from './candidates';
 import { fitPortions } from './fitPortions';
 import { NO_NUTRIENTS, plus } from './nutrients';
 import { printDay } from './print';
-import type { Random } from './random';
+import type { Random } from '../../plans/random';
 import type { Serving } from './serving';
 import { weekFit } from './weekFit';
 

@@ -1,7 +1,7 @@
 /** Gives numbers in [0, 1). */
 export type Random = () => number;
 
-/** Mulberry32: the same seed gives the same menu on every machine. */
+/** Mulberry32: the same seed gives the same plan on every machine. */
 export function seededRandom(seed: number): Random {
   let state = (seed ^ Math.floor(seed / 2 ** 32)) >>> 0;
   return () => {
