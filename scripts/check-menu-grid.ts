@@ -18,13 +18,10 @@ import {
 } from '../server/services/mealPlans';
 import { INGREDIENT_BY_NAME } from '../server/services/mealPlans/food/ingredients';
 import { recompute } from '../server/services/mealPlans/validator/items';
+import { gridArguments, mean, percent, printGrid, quantile } from './grid';
 
-const calorieStep = Number(process.argv[2] ?? 100);
-let seed = Number(process.argv[3] ?? 1);
-if (!Number.isInteger(calorieStep) || calorieStep < 1 || !Number.isInteger(seed)) {
-  console.error('The calorie step must be a positive whole number, and the seed a whole number.');
-  process.exit(2);
-}
+const { step: calorieStep, firstSeed } = gridArguments('calorie', 100);
+let seed = firstSeed;
 
 const RESTRICTION_SETS = Array.from({ length: 2 ** PRESET_RESTRICTIONS.length }, (_, bits) =>
   PRESET_RESTRICTIONS.filter((_preset, index) => bits & (1 << index)),
@@ -32,11 +29,6 @@ const RESTRICTION_SETS = Array.from({ length: 2 ** PRESET_RESTRICTIONS.length },
 
 const itemsOf = (days: MealPlan['days']): MealItem[] =>
   days.flatMap(({ meals }) => meals.flatMap(({ items }) => items));
-const mean = (values: readonly number[]): number =>
-  values.reduce((sum, value) => sum + value, 0) / values.length;
-const quantile = (values: readonly number[], share: number): number =>
-  [...values].sort((a, b) => a - b)[Math.round((values.length - 1) * share)] ?? NaN;
-const percent = (share: number): string => `${(100 * share).toFixed(2)}%`;
 const spread = (values: readonly number[]): string =>
   `least ${quantile(values, 0)}, median ${quantile(values, 0.5)}, most ${quantile(values, 1)}`;
 
@@ -125,7 +117,4 @@ const results = {
   'Price rise to the next budget': `median ${percent(quantile(priceSteps, 0.5) - 1)}, least ${percent(quantile(priceSteps, 0) - 1)}`,
   'Time to plan a week': `median ${quantile(milliseconds, 0.5).toFixed(0)} ms, p95 ${quantile(milliseconds, 0.95).toFixed(0)} ms`,
 };
-for (const [measure, value] of Object.entries(results))
-  console.log(`${measure.padEnd(50)}${value}`);
-for (const failure of failures.slice(0, 20)) console.error(failure);
-process.exitCode = failures.length > 0 ? 1 : 0;
+printGrid(results, failures);
