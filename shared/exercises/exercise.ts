@@ -209,7 +209,10 @@ const WEIGHTS: readonly Equipment[] = [
   'sled',
 ];
 
+/** These use a barbell only as something to hold on to. */
+const BARBELL_AS_ANCHOR = ['inverted-row', 'nordic-hamstring-curl'];
+
 /** Whether it is done with a load that the user chooses. */
-export function takesLoad({ equipment }: Exercise): boolean {
-  return equipment.some((piece) => WEIGHTS.includes(piece));
+export function takesLoad({ id, equipment }: Exercise): boolean {
+  return !BARBELL_AS_ANCHOR.includes(id) && equipment.some((piece) => WEIGHTS.includes(piece));
 }

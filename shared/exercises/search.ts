@@ -33,6 +33,9 @@ const INDEX = [...exercises]
 
 const singular = (word: string): string => word.replace(/(ch|ss)es$/, '$1').replace(/(..)s$/, '$1');
 
+const matches = (tails: readonly string[], words: readonly string[]): boolean =>
+  words.every((word) => tails.some((tail) => tail.startsWith(word)));
+
 function passesFilters(exercise: Exercise, { muscleGroup, equipment }: ExerciseQuery): boolean {
   if (muscleGroup && exercise.muscleGroup !== muscleGroup) return false;
   if (equipment === 'none') return exercise.equipment.length === 0;
@@ -46,7 +49,7 @@ export function searchExercises(query: ExerciseQuery): Exercise[] {
   const found = INDEX.filter(
     ({ exercise, names }) =>
       passesFilters(exercise, query) &&
-      names.some((tails) => words.every((word) => tails.some((tail) => tail.startsWith(word)))),
+      names.some((tails) => matches(tails, words) || matches(tails, [words.join('')])),
   );
   const spellings = [typed.join(''), words.join('')];
   const rankOf = ({ exercise, names }: (typeof INDEX)[number]): number => {

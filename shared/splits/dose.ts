@@ -66,7 +66,7 @@ export function effortFor(exercise: Exercise, request: SplitRequest, isGentle: b
     const isHard = request.experience === 'beginner' || exercise.level === 'advanced';
     return isHard ? { reps: 20, restSec: 40 } : { reps: 30, restSec: 30 };
   }
-  if (isGentle) return { reps: exercise.measure === 'seconds' ? 15 : 8, restSec: 60 };
+  if (isGentle) return { reps: exercise.measure === 'seconds' ? 15 : 8, restSec: 45 };
   const { reps, restSec } = strengthEffort(exercise, request);
   const shortRest =
     isCompound(exercise) && (takesLoad(exercise) || exercise.effort === 'demanding') ? 60 : 45;

@@ -348,7 +348,7 @@ export const CARDIO_EXERCISES: readonly Exercise[] = [
         level: 'beginner',
         measure: 'seconds',
         staple: true,
-        stresses: ['shoulder', 'elbow', 'wrist', 'lower_back', 'knee', 'floor'],
+        stresses: ['shoulder', 'elbow', 'wrist', 'lower_back', 'knee', 'jumping', 'floor'],
         steps: [
           'Start in a high plank.',
           'Drive one knee toward your chest.',

@@ -1057,7 +1057,7 @@ export const LEGS_EXERCISES: readonly Exercise[] = [
         staple: true,
         steps: [
           'Stand on one foot with a hand on a seat back.',
-          'Rise onto the ball of that foot.',
+          'Rise high onto those toes.',
           'Lower over two seconds.',
         ],
       },

@@ -265,7 +265,7 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
         measure: 'seconds',
         staple: true,
         effort: 'gentle',
-        stresses: ['neck', 'wrist', 'lower_back', 'knee', 'kneeling', 'floor'],
+        stresses: ['neck', 'shoulder', 'elbow', 'wrist', 'lower_back', 'knee', 'kneeling', 'floor'],
         steps: [
           'Start on all fours.',
           'Round your back as you breathe out.',

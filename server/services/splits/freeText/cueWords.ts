@@ -15,10 +15,11 @@ export const CUE_WORDS = {
   but: 'but, however, although, though, yet, except, apart from, other than, unless, until',
   and: 'and, plus, &, +, so, because',
   pronoun: 'it, its, they, theyre, them',
+  /** All is well, or an aim that the other questions already cover. */
   nothingToAvoid:
-    'all good, all fine, all clear, nil, nada, nope, n/a, nothing to report, im fine, im healthy',
+    'all good, all fine, all clear, nil, nada, nope, n/a, nothing to report, im fine, im healthy, lose weight, losing weight, weight loss, gain weight, lose fat, burn fat, belly fat, lose belly fat, build muscle, gain muscle, get fit, out of shape, unfit',
   filler:
-    'i, im, ive, id, me, my, am, is, are, be, been, was, were, have, has, had, having, do, does, doing, did, would, will, can, could, should, must, a, an, the, any, all, some, of, to, for, in, on, at, as, with, from, that, this, there, too, also, just, only, very, really, quite, bit, little, slightly, much, please, pls, thanks, or, nor, /, left, right, both, side, lower, upper, old, chronic, mild, minor, severe, serious, slight, sometimes, often, always, currently, now, still, ever, known, when, while, during, after, since, get, got, getting, feel, make, give, go, use, keep, need, exercise, movement, move, work, workout, training, train, lift, lifting, joint, muscle, area, anything, everything, else, otherwise, doctor, physio, said, say, told, history, high, deep, heavy, year, ago, two, three, few, several, getting back, get back, coming back, back into, back in shape, heart rate, right hand side, left hand side',
+    'i, im, ive, id, me, my, am, is, are, be, been, was, were, have, has, had, having, do, does, doing, did, would, will, can, could, should, must, a, an, the, any, all, some, of, to, for, in, on, at, as, with, from, that, this, there, too, also, just, only, very, really, quite, bit, little, slightly, much, please, pls, thanks, or, nor, /, left, right, both, side, lower, upper, old, chronic, mild, minor, severe, serious, slight, sometimes, often, always, currently, now, still, ever, known, when, while, during, after, since, get, got, getting, feel, make, give, go, use, keep, need, exercise, movement, move, work, workout, training, train, lift, lifting, joint, muscle, area, anything, everything, else, otherwise, doctor, physio, said, say, told, history, high, deep, heavy, year, ago, two, three, few, several, getting back, get back, coming back, back into, back in shape, heart rate, body weight, my weight, put weight, bear weight, right hand side, left hand side',
 } as const;
 
 export type Cue = keyof typeof CUE_WORDS;

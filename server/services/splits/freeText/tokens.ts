@@ -72,11 +72,6 @@ function buildLexicon(): Map<string, Meaning> {
   for (const [words, avoided] of Object.entries(CONDITION_WORDS))
     define(words, { kind: 'condition', avoided });
   define(SURGERY_WORDS, { kind: 'surgery', avoided: { healthFlags: ['recent surgery'] } });
-  // "Weights" and "weight" share a stem, and losing weight is no verdict on lifting them.
-  define(
-    'lose weight, losing weight, gain weight, weight loss, body weight, my weight, put weight, bear weight',
-    { kind: 'filler' },
-  );
   return lexicon;
 }
 

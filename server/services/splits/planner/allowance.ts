@@ -28,7 +28,7 @@ const FOR_MUSCLE: Record<Level, Volume> = {
   beginner: {
     usualSets: 3,
     mostSets: 3,
-    exercisesADay: 9,
+    exercisesADay: 8,
     setsADay: 24,
     muscleSetsADay: 6,
     muscleSetsAWeek: 12,

@@ -1,5 +1,6 @@
-import { isCompound, takesLoad, type Exercise } from '@shared/exercises';
+import { isCompound, takesLoad, type Equipment, type Exercise } from '@shared/exercises';
 import { levelsOutgrown, SHORT_SESSION_MINUTES } from '@shared/splits/dose';
+import { equipmentAtHand } from '@shared/splits/request';
 import type { Brief } from './brief';
 import type { Slot } from './slots';
 
@@ -10,7 +11,8 @@ export interface Candidate {
 
 /** Below this, an exercise is filler: an optional slot is better left empty. */
 const WORTHWHILE = -1;
-const COST_OF_A_STAND_IN = 2;
+const COST_OF_A_STAND_IN = 2.5;
+const MAKESHIFT: readonly Equipment[] = ['resistance_band', 'suspension_trainer', 'stability_ball'];
 
 export function wishMerit({ id, stresses }: Exercise, { preferences }: Brief): number {
   if (preferences.likedExerciseIds.includes(id)) return 6;
@@ -19,21 +21,24 @@ export function wishMerit({ id, stresses }: Exercise, { preferences }: Brief): n
 
 /** Load that can be raised in small steps beats a band, and a band beats an empty hand. */
 function equipmentMerit(exercise: Exercise, { request }: Brief): number {
-  const { equipment, muscleGroup } = exercise;
-  if (equipment.length === 0 || muscleGroup === 'core') return 0;
-  if (!takesLoad(exercise))
-    return equipment.includes('resistance_band') || equipment.includes('suspension_trainer')
-      ? 1.5
-      : 3.5;
-  if (equipment.includes('kettlebell')) return request.location === 'gym' ? 2 : 3;
+  const { id, equipment, muscleGroup } = exercise;
+  const atGym = request.location === 'gym';
+  if (equipment.length === 0) return 0;
+  if (equipment.some((piece) => MAKESHIFT.includes(piece))) return atGym ? -1 : 1.5;
+  if (muscleGroup === 'core') return 0;
+  if (!takesLoad(exercise)) return equipment.includes('pull_up_bar') ? 4 : 3;
+  if (equipment.includes('kettlebell')) return atGym ? 2 : 3;
+  // The floor stands in for a bench, and assistance is for those who cannot yet do without it.
+  if (id.includes('floor') && equipmentAtHand(request).includes('bench')) return 1;
+  if (id.includes('assisted') && request.experience !== 'beginner') return 1;
   if (!equipment.includes('barbell') || !isCompound(exercise)) return 4;
-  return request.experience === 'beginner' ? 3 : 5;
+  return request.experience === 'beginner' ? 3 : 4.6;
 }
 
 function levelMerit(exercise: Exercise, { request, isGentle }: Brief): number {
   if (isGentle) return 0;
   const outgrown = levelsOutgrown(exercise, request.experience);
-  if (exercise.equipment.length > 0) return -0.3 * outgrown;
+  if (exercise.equipment.length > 0) return -0.4 * outgrown;
   const isTooEasy = exercise.effort === 'gentle' && !(exercise.staple && outgrown === 0);
   return -1.6 * outgrown - (isTooEasy ? 2 : 0);
 }
@@ -46,7 +51,7 @@ function meritOf(exercise: Exercise, brief: Brief): number {
     equipmentMerit(exercise, brief) +
     levelMerit(exercise, brief) +
     wishMerit(exercise, brief) -
-    Number(isSlow)
+    2 * Number(isSlow)
   );
 }
 

@@ -44,13 +44,21 @@ function meritOf(exercise: Exercise, day: DraftDay, brief: Brief): number {
     merit +
     Number(equipment.length > 0) -
     Number(goesOut) +
-    Number(longestBout(exercise, brief) > 15) -
+    2.5 * Number(longestBout(exercise, brief) > 15) -
     (brief.isGentle ? 0 : 0.7 * levelsOutgrown(exercise, request.experience))
   );
 }
 
-/** Adds to one day from what its lifting left, never past the time asked for. */
-function finisher(day: DraftDay, draft: Draft) {
+/** Adds to one day, never taking it past `until` seconds. */
+interface Finisher {
+  used: () => number;
+  /** Up to `count` exercises of `sets` each. */
+  addSets: (pattern: Pattern, count: number, sets: number, until: number) => void;
+  /** Up to `count` unbroken bouts, each as long as there is room for. */
+  addBouts: (pattern: Pattern, count: number, until: number) => void;
+}
+
+function finisher(day: DraftDay, draft: Draft): Finisher {
   const { brief, random } = draft;
   const used = (): number => workoutSeconds(day.entries);
   const uses = timesUsed(draft);
@@ -68,15 +76,13 @@ function finisher(day: DraftDay, draft: Draft) {
   };
   return {
     used,
-    /** Up to `count` exercises of `sets` each. */
-    addSets(pattern: Pattern, count: number, sets: number, until: number): void {
+    addSets(pattern, count, sets, until) {
       let left = count;
       for (const exercise of choices(pattern)) {
         if (left > 0 && add(entryFor(exercise, sets, brief), until)) left -= 1;
       }
     },
-    /** Up to `count` unbroken bouts, as long as there is room for. */
-    addBouts(pattern: Pattern, count: number, until: number): void {
+    addBouts(pattern, count, until) {
       for (const exercise of choices(pattern).slice(0, count)) {
         const room = Math.floor((until - used()) / 60) - 1;
         const minutes = Math.min(

@@ -58,13 +58,13 @@ const CALENDARS: Record<Scheme, Record<number, Calendar>> = {
   },
 };
 
-/** A day of its own needs most of its first four slots to have a worthwhile exercise. */
+/** A day of its own needs most of its first seven slots to have a worthwhile exercise. */
 function isWorthADay(kind: DayKind, brief: Brief): boolean {
-  const head = DAY_SLOTS[kind][0]?.slice(0, 4) ?? [];
+  const head = DAY_SLOTS[kind][0]?.slice(0, 7) ?? [];
   const filled = head.filter(
     (slot) => candidatesFor({ ...slot, essential: false }, brief).length > 0,
   );
-  return filled.length >= 3;
+  return filled.length >= 4;
 }
 
 function schemeFor(brief: Brief): Scheme {

@@ -1,4 +1,4 @@
-import { isCompound, type Exercise, type MuscleGroup } from '@shared/exercises';
+import { isCompound, takesLoad, type Exercise, type MuscleGroup } from '@shared/exercises';
 import { itemSeconds, workoutSeconds } from '@shared/splits/length';
 import { allowanceFor, type Allowance } from './allowance';
 import { candidatesFor, ranked, wishMerit } from './choose';
@@ -105,23 +105,50 @@ function hasRoom(extra: Entry, day: DraftDay, draft: Draft, allowance: Allowance
   );
 }
 
-const strainsBack = ({ equipment, stresses }: Exercise): boolean =>
-  equipment.includes('barbell') && stresses.includes('lower_back');
+function strainsBack(exercise: Exercise): boolean {
+  const { equipment, stresses } = exercise;
+  const isBarbellSquat = equipment.includes('barbell') && stresses.includes('squat');
+  return takesLoad(exercise) && (isBarbellSquat || stresses.includes('bending'));
+}
+
+/** What counts against an exercise, given the day and the week so far. */
+function clashOf(exercise: Exercise, day: DraftDay, { days, brief }: Draft): number {
+  const today = day.entries.map((entry) => entry.exercise);
+  const lookalikes = today.filter(({ pattern }) => pattern === exercise.pattern).length;
+  // Push-ups from the knees add nothing after full ones.
+  const isStepDown =
+    lookalikes > 0 &&
+    exercise.equipment.length === 0 &&
+    exercise.level === 'beginner' &&
+    brief.request.experience !== 'beginner';
+  // One lift that loads the lower back leaves less for the next, and least of all for a deadlift.
+  const strain = strainsBack(exercise) ? today.filter(strainsBack).length : 0;
+  const makesTwin =
+    today.length === 2 &&
+    days.some(
+      ({ kind, entries }) =>
+        kind === day.kind && [...today, exercise].every((planned) => includes(entries, planned)),
+    );
+  return (
+    lookalikes +
+    5 * Number(isStepDown) +
+    strain * (exercise.effort === 'demanding' ? 3 : 1) +
+    5 * Number(makesTwin)
+  );
+}
 
 function fill(slot: Slot, day: DraftDay, draft: Draft, allowance: Allowance): void {
   const { brief, random } = draft;
   const uses = timesUsed(draft);
-  const today = day.entries.map(({ exercise }) => exercise);
-  const candidates = candidatesFor(slot, brief).filter(({ exercise }) => !today.includes(exercise));
+  const candidates = candidatesFor(slot, brief).filter(
+    ({ exercise }) => !includes(day.entries, exercise),
+  );
   const choices = ranked(candidates, (exercise) => {
     const isPreferred =
       isCompound(exercise) && uses(exercise) === 0 && brief.preferredIds.includes(exercise.id);
-    const lookalikes = today.filter(({ pattern }) => pattern === exercise.pattern).length;
-    // One heavy barbell lift on the lower back leaves less for the next, and most of all for a deadlift.
-    const backStrain = strainsBack(exercise)
-      ? today.filter(strainsBack).length * (exercise.effort === 'demanding' ? 3 : 1)
-      : 0;
-    return 20 * Number(isPreferred) - 2 * uses(exercise) - lookalikes - backStrain + 1.8 * random();
+    return (
+      20 * Number(isPreferred) - 2 * uses(exercise) - clashOf(exercise, day, draft) + 1.8 * random()
+    );
   });
   const entry = choices
     .map((exercise) => entryFor(exercise, LEAST_SETS, brief))

@@ -30,9 +30,10 @@ const outerHip = slot('glutes:hip_abduction', 'glutes:hip_extension');
 const innerThigh = slot('inner_thighs:hip_adduction', 'inner_thighs:lunge');
 const calves = slot('calves:calf_raise');
 
-const press = essential(
-  slot('chest:horizontal_push', 'chest:chest_fly', 'shoulders:vertical_push'),
-);
+const press = {
+  ...essential(slot('chest:horizontal_push', 'chest:chest_fly', 'shoulders:vertical_push')),
+  leaning: /^(barbell|dumbbell)-bench-press|^machine-chest|^push-up/,
+};
 const angledPress = {
   ...slot('chest:horizontal_push', 'chest:chest_fly'),
   leaning: /incline-.*press|decline-push|dip/,
@@ -49,6 +50,7 @@ const pulldown = essential(
   slot('back:vertical_pull', 'back:horizontal_pull', 'back:rear_fly', 'back:pullover'),
 );
 const secondRow = slot('back:horizontal_pull', 'back:pullover');
+const pullover = slot('back:pullover', 'back:horizontal_pull');
 const upperBack = slot('back:rear_fly');
 const shrug = slot('back:shrug', 'forearms:grip');
 const biceps = slot('biceps:arm_curl');
@@ -128,8 +130,8 @@ export const DAY_SLOTS: Record<DayKind, readonly (readonly Slot[])[]> = {
     [angledPress, raise, triceps, fly, overheadPress, press, triceps],
   ],
   pull: [
-    [pulldown, row, biceps, upperBack, secondRow, biceps, shrug],
-    [row, pulldown, biceps, upperBack, biceps, secondRow, shrug],
+    [pulldown, row, biceps, upperBack, biceps, pullover],
+    [row, pulldown, biceps, upperBack, biceps, shrug],
   ],
   conditioning: [[]],
 };

@@ -85,6 +85,8 @@ export const TUNING_PHRASES: readonly LabelledPhrase[] = [
   { text: 'high blood pressure', healthFlags: ['other condition'] },
   { text: 'getting back into training, sore elbow', joints: ['elbow'] },
   { text: 'want to lose weight, bad ankle', joints: ['ankle'] },
+  { text: 'want to lose belly fat' },
+  { text: 'No injuries, just out of shape' },
   { text: 'everything hurts', unclear: true },
   { text: 'arthritis', unclear: true },
   { text: 'purple monkey dishwasher', unclear: true },
