@@ -11,6 +11,7 @@ import { startHousekeeping } from './services/housekeeping';
 import { createEngine, type Engine, openModel } from './services/languageModel';
 import { createMailer, type Mailer } from './services/mailer';
 import { MEAL_QUESTIONS } from './services/mealPlans';
+import { SPLIT_QUESTIONS } from './services/splits';
 import { folderStore, type PhotoStore } from './services/photos/photoStore';
 import type { Services } from './services/services';
 import type { Settings } from './settings';
@@ -41,7 +42,9 @@ async function openServices(settings: Settings, overrides: Overrides): Promise<S
     now: overrides.now ?? Date.now,
     mailer: overrides.mailer ?? createMailer(settings),
     keyedHash: keyedHashFrom(inDataDir('signing.key')),
-    engine: overrides.engine ?? createEngine(openModel(settings, MEAL_QUESTIONS)),
+    engine:
+      overrides.engine ??
+      createEngine(openModel(settings, [...MEAL_QUESTIONS, ...SPLIT_QUESTIONS])),
     cleanUp: createCleanup(database, photoStore),
   };
 }

@@ -3,6 +3,7 @@ import { Router } from 'express';
 import { type MealPlan, redoDayRequestSchema, swapMealRequestSchema } from '@shared/meals/mealPlan';
 import { mealPlanRequestSchema } from '@shared/meals/request';
 import { planReportSchema } from '@shared/plans/report';
+import { splitRequestSchema } from '@shared/splits/request';
 
 import { dailyQuota, disconnection, withSeed } from '../middleware/generation';
 import { checked, jsonBody } from '../middleware/input';
@@ -10,6 +11,7 @@ import { type MealPlanResult, planMeals, redoDay, swapMeal } from '../services/m
 import { saveReport } from '../services/planReports';
 import { Refusal } from '../services/refusal';
 import type { Services } from '../services/services';
+import { planSplit } from '../services/splits';
 
 function planOf(result: MealPlanResult): MealPlan {
   if (!result.ok) throw new Refusal('no_plan', result.message);
@@ -32,6 +34,12 @@ export function aiRoutes(services: Services): Router {
     })
     .post('/meal-plan/redo-day', revisions, planBody, (request, response) => {
       response.json(planOf(redoDay(withSeed(checked(redoDayRequestSchema, request.body)))));
+    })
+    .post('/workout-split', newPlans, jsonBody(), async (request, response) => {
+      const answers = withSeed(checked(splitRequestSchema, request.body));
+      const result = await planSplit(answers, services.engine, disconnection(response));
+      if (!result.ok) throw new Refusal('no_plan', result.message);
+      response.json(result.split);
     })
     .post('/reports', reports, planBody, async (request, response) => {
       await saveReport(services, checked(planReportSchema, request.body));

@@ -90,7 +90,7 @@ export function LibraryScreen({ route, navigation }: RouteProps<'Library'>): Rea
               onChangeText={setTyped}
             />
             <Row wrap>
-              <FilterButton
+              <FilterButton<MuscleGroup>
                 title={t('library.muscle')}
                 anyLabel={t('library.any')}
                 options={MUSCLE_GROUPS}
@@ -98,7 +98,7 @@ export function LibraryScreen({ route, navigation }: RouteProps<'Library'>): Rea
                 value={muscleGroup}
                 onChange={setMuscleGroup}
               />
-              <FilterButton
+              <FilterButton<Equipment | 'none'>
                 title={t('library.equipment')}
                 anyLabel={t('library.any')}
                 options={['none', ...EQUIPMENT] as const}

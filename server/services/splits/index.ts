@@ -10,3 +10,5 @@ export {
   type ProposedPreferences,
 } from './preferences';
 export type { SplitProposal } from './readRequest';
+export { planSplit } from './model/planSplit';
+export { SPLIT_QUESTIONS } from './model/questions';
