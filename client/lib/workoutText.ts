@@ -56,7 +56,8 @@ export function sheetHeading({ data, items }: WholeSheet): {
 } {
   const kicker = [data.dayLabel, data.source === 'generated' && t('sheet.generated')];
   return {
-    letter: ([...data.name][0] ?? '').toUpperCase(),
+    // "Strength B" is told from "Strength A" by its last letter.
+    letter: (/ (\w)$/.exec(data.name)?.[1] ?? [...data.name][0] ?? '').toUpperCase(),
     name: data.name,
     kicker: kicker.filter(Boolean).join(' · ') || null,
     items: items.map((item) => item.data),

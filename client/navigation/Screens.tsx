@@ -17,11 +17,13 @@ import { ShoppingListScreen } from '@/screens/meals/ShoppingListScreen';
 import { AboutYouScreen } from '@/screens/onboarding/AboutYouScreen';
 import { AcceptDisclaimerScreen } from '@/screens/onboarding/AcceptDisclaimerScreen';
 import { ReportPlanScreen } from '@/screens/plans/ReportPlanScreen';
+import { PhotoCompareScreen } from '@/screens/progress/PhotoCompareScreen';
 import { DisclaimerTextScreen } from '@/screens/settings/DisclaimerTextScreen';
 import { EditProfileScreen } from '@/screens/settings/EditProfileScreen';
 import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
 import { SplitPreviewScreen } from '@/screens/splits/SplitPreviewScreen';
 import { SplitQuestionsScreen } from '@/screens/splits/SplitQuestionsScreen';
+import { ImportPreviewScreen } from '@/screens/weight/ImportPreviewScreen';
 import { LogWeightScreen } from '@/screens/weight/LogWeightScreen';
 import { LiveWorkoutScreen } from '@/screens/workouts/LiveWorkoutScreen';
 import { PastWorkoutsScreen } from '@/screens/workouts/PastWorkoutsScreen';
@@ -63,6 +65,7 @@ export function Screens(): ReactElement {
           <Stack.Screen name="Sheet" getComponent={() => SheetScreen} />
           <Stack.Screen name="LiveWorkout" getComponent={() => LiveWorkoutScreen} />
           <Stack.Screen name="PastWorkouts" getComponent={() => PastWorkoutsScreen} />
+          <Stack.Screen name="PhotoCompare" getComponent={() => PhotoCompareScreen} />
           <Stack.Group screenOptions={modalOptions}>
             <Stack.Screen name="LogWeight" getComponent={() => LogWeightScreen} />
             <Stack.Screen name="GoalEditor" getComponent={() => GoalEditorScreen} />
@@ -75,6 +78,7 @@ export function Screens(): ReactElement {
             <Stack.Screen name="Exercise" getComponent={() => ExerciseScreen} />
             <Stack.Screen name="SplitQuestions" getComponent={() => SplitQuestionsScreen} />
             <Stack.Screen name="SplitPreview" getComponent={() => SplitPreviewScreen} />
+            <Stack.Screen name="ImportPreview" getComponent={() => ImportPreviewScreen} />
           </Stack.Group>
         </>
       ) : (

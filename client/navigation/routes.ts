@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { WholeSheet } from '@/lib/database/sheets';
 import type { SavedEntry } from '@/lib/database/weightEntries';
 import type { Intent } from '@shared/accounts/signIn';
+import type { Table } from '@shared/import/columns';
 import type { PlanReport } from '@shared/plans/report';
 import type { SplitRequest } from '@shared/splits/request';
 import type { Split } from '@shared/splits/split';
@@ -21,6 +22,8 @@ export type StackRoutes = {
   AboutYou: { acceptedAt: string };
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   LogWeight: { entry: SavedEntry } | undefined;
+  ImportPreview: { table: Table };
+  PhotoCompare: undefined;
   Goals: undefined;
   GoalDetail: { goalId: string };
   GoalEditor: { goalId?: string; hold?: boolean } | undefined;

@@ -3,31 +3,30 @@ import type { Sql } from '@/lib/database/sql';
 import { goalCorrections } from '@shared/goals/settle';
 import { dataSchemas } from '@shared/records/schemas';
 import { stampAfter } from '@shared/records/stamp';
-import { weighInOf, withoutWeighIn, withWeighIn } from '@shared/weight/history';
+import { weighInOf, withWeighIns, type WeighIn } from '@shared/weight/history';
 
 import { savePreferences } from './preferences';
 import { recordsChanged, type Records } from './recordsSlice';
 import type { Thunk } from './store';
 import { syncWanted } from './sync/syncSlice';
 
-function applyChange(records: Records, change: Change): Records {
-  const { id, updatedAt } = change;
-  switch (change.type) {
-    case 'profile':
-      return { ...records, profile: change.data && { id, updatedAt, data: change.data } };
-    case 'goal': {
-      const others = records.goals.filter((goal) => goal.id !== id);
-      const saved = change.data ? [{ id, updatedAt, data: change.data }] : [];
-      return { ...records, goals: [...others, ...saved] };
+function withChanges(records: Records, changes: readonly Change[]): Records {
+  let { profile, goals } = records;
+  const weighIns = new Map<string, WeighIn | null>();
+  for (const change of changes) {
+    const { id, updatedAt } = change;
+    if (change.type === 'weightEntry') {
+      weighIns.set(id, change.data && weighInOf(id, change.data));
+    } else if (change.type === 'profile') {
+      profile = change.data && { id, updatedAt, data: change.data };
+    } else if (change.type === 'goal') {
+      goals = goals
+        .filter((goal) => goal.id !== id)
+        .concat(change.data ? { id, updatedAt, data: change.data } : []);
     }
-    case 'weightEntry': {
-      const others = withoutWeighIn(records.history, id);
-      const history = change.data ? withWeighIn(others, weighInOf(id, change.data)) : others;
-      return { ...records, history };
-    }
-    default:
-      return records;
   }
+  const history = weighIns.size > 0 ? withWeighIns(records.history, weighIns) : records.history;
+  return { profile, goals, history };
 }
 
 function correctionsOf({ goals, history, profile }: Records): Change[] {
@@ -56,12 +55,12 @@ function checked(change: Change): Change {
 export const writeAndShow =
   (sql: Sql, before: Records, changes: readonly Change[]): Thunk =>
   async (dispatch, getState) => {
-    const changed = changes.reduce(applyChange, before);
+    const changed = withChanges(before, changes);
     // Midway through a download, a goal's crossing entry may not have arrived yet.
     const corrections = getState().account.owner?.catchingUp ? [] : correctionsOf(changed);
     const written = [...changes, ...corrections];
     if (written.length > 0) await writeChanges(sql, written);
-    const after = corrections.reduce(applyChange, changed);
+    const after = withChanges(changed, corrections);
     dispatch(recordsChanged(after));
     if (written.length > 0) dispatch(syncWanted());
 

@@ -1,5 +1,10 @@
 import type { Change } from '@/lib/database/records';
-import { readEntry, readEntryPage, type SavedEntry } from '@/lib/database/weightEntries';
+import {
+  readEntry,
+  readEntryPage,
+  readPhotoEntries,
+  type SavedEntry,
+} from '@/lib/database/weightEntries';
 import { stampAfter } from '@shared/records/stamp';
 import { freeTime, type History } from '@shared/weight/history';
 import type { Moment } from '@shared/weight/takenAt';
@@ -86,3 +91,8 @@ export const loadEntryPage =
   (after: SavedEntry | null): Thunk<SavedEntry[]> =>
   (_dispatch, _getState, { database }) =>
     database.use((sql) => readEntryPage(sql, after));
+
+export const loadPhotoEntries =
+  (): Thunk<SavedEntry[]> =>
+  (_dispatch, _getState, { database }) =>
+    database.use(readPhotoEntries);

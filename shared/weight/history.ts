@@ -42,11 +42,16 @@ export function withoutWeighIn(history: History, id: string): History {
   return history.filter((weighIn) => weighIn.id !== id);
 }
 
-/** Adds a weigh-in that the history does not hold yet. */
-export function withWeighIn(history: History, weighIn: WeighIn): History {
-  const next = history.slice();
-  next.splice(indexAtTime(history, weighIn.time), 0, weighIn);
-  return next;
+/** Replaces or adds weigh-ins by id, and removes those given as null, in one pass over the history. */
+export function withWeighIns(
+  history: History,
+  changed: ReadonlyMap<string, WeighIn | null>,
+): History {
+  const kept = history.filter(({ id }) => !changed.has(id));
+  const added = [...changed.values()].filter((weighIn) => weighIn !== null);
+  const earliest = added.reduce((least, { time }) => Math.min(least, time), Infinity);
+  const later = [...kept.splice(indexAtTime(kept, earliest)), ...added];
+  return kept.concat(later.sort((a, b) => a.time - b.time || (a.id < b.id ? -1 : 1)));
 }
 
 /** `time`, or the next free millisecond, so that of two entries at one time the later one is last. */

@@ -4,7 +4,7 @@ import { afterEach, describe, expect, it, vi } from 'vitest';
 import { dateOfDay, dayOfDate, localDayAt } from '../days';
 import { dailyHistory, historyOf, TODAY } from '../testing/builders';
 import { CHART_MAX_POINTS, chartRows } from './chart';
-import { dailyPoints, freeTime, implausibleBeside, weighInOf, withWeighIn } from './history';
+import { dailyPoints, freeTime, implausibleBeside, weighInOf, withWeighIns } from './history';
 import { parseTakenAt } from './takenAt';
 import { daysToReach, recentTrend, weekAverage } from './trend';
 import { roundToTenth } from './units';
@@ -52,9 +52,9 @@ describe.each(ZONES)('in %s', (zone) => {
 
   it('keeps two entries of a day, and charts the later', () => {
     vi.stubEnv('TZ', zone);
-    const history = withWeighIn(
+    const history = withWeighIns(
       [typedAt('2026-06-15', '15:00', 81)],
-      typedAt('2026-06-15', '08:00', 80),
+      new Map([['new', typedAt('2026-06-15', '08:00', 80)]]),
     );
     expect(history.map(({ kg }) => kg)).toEqual([80, 81]);
     expect(dailyPoints(history)).toMatchObject([{ day: TODAY, kg: 81 }]);

@@ -6,7 +6,7 @@ import { radius } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
 import { useEntryPhoto } from '@/hooks/useEntries';
 import type { SavedEntry } from '@/lib/database/weightEntries';
-import { discardFile } from '@/lib/device/discardFile';
+import { discardFile } from '@/lib/device/workingFile';
 import { pickPhoto, type PhotoSource } from '@/lib/device/pickPhoto';
 import { t } from '@/lib/i18n';
 import type { PhotoEdit } from '@/store/weightEntries';

@@ -60,3 +60,14 @@ export async function readPhotoFiles(sql: Sql): Promise<string[]> {
   );
   return rows.map((row) => row.photoFile);
 }
+
+/** The entries with a photo, here or in the backup. Oldest first. */
+export async function readPhotoEntries(sql: Sql): Promise<SavedEntry[]> {
+  const rows = await sql.getAllAsync<EntryRow>(
+    `SELECT id, updatedAt, data, photoFile FROM records
+     WHERE ${IS_ENTRY} AND coalesce(photoFile, data ->> 'photoRemoteKey') IS NOT NULL
+     ORDER BY data ->> 'takenAt', id`,
+    [],
+  );
+  return rows.map(entryOf);
+}

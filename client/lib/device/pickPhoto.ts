@@ -5,7 +5,7 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 
-import { discardFile } from './discardFile';
+import { discardFile } from './workingFile';
 
 const LONGEST_SIDE = 1600;
 const JPEG_QUALITY = 0.8;

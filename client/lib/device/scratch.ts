@@ -7,7 +7,13 @@ import type { Scratch } from '../services';
 const EXPORTS = 'exports';
 
 /** Our folder in the cache, and those that the libraries make there for the user's files. */
-export const SCRATCH_FOLDERS = [EXPORTS, 'ImagePicker', 'ImageManipulator', 'Print'];
+export const SCRATCH_FOLDERS = [
+  EXPORTS,
+  'ImagePicker',
+  'ImageManipulator',
+  'DocumentPicker',
+  'Print',
+];
 
 function removeFolder(name: string): void {
   const folder = new Directory(Paths.cache, name);

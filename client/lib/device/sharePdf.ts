@@ -2,7 +2,7 @@ import { File } from 'expo-file-system';
 import { getLocales } from 'expo-localization';
 import { printToFileAsync } from 'expo-print';
 
-import { discardFile } from './discardFile';
+import { discardFile } from './workingFile';
 import { scratch } from './scratch';
 
 const LETTER_REGIONS = ['US', 'CA', 'MX', 'PH', 'CL', 'CO'];

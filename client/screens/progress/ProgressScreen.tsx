@@ -6,6 +6,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionLabel, Stack } from '@/components/ui/layout';
+import { LinkCard } from '@/components/ui/LinkCard';
 import { Screen, screenStyles } from '@/components/ui/Screen';
 import { EntryRow } from '@/components/weight/EntryRow';
 import { RangeChartCard } from '@/components/weight/RangeChartCard';
@@ -28,10 +29,15 @@ export function ProgressScreen(): ReactElement {
       <Stack gap="md">
         <RangeChartCard history={history} />
         <TrendCard history={history} />
+        <LinkCard
+          icon="columns"
+          label={t('compare.title')}
+          onPress={() => navigation.navigate('PhotoCompare')}
+        />
         <SectionLabel>{t('progress.entries', { count: history.length })}</SectionLabel>
       </Stack>
     ),
-    [history],
+    [history, navigation],
   );
 
   if (history.length === 0) {

@@ -9,6 +9,7 @@ import { ProfileSettings } from '@/components/profile/ProfileSettings';
 import { SectionLabel } from '@/components/ui/layout';
 import { LinkCard } from '@/components/ui/LinkCard';
 import { Screen } from '@/components/ui/Screen';
+import { ImportHistory } from '@/components/weight/ImportHistory';
 import { useAppSelector } from '@/hooks/useStore';
 import { t } from '@/lib/i18n';
 
@@ -23,6 +24,7 @@ export function SettingsScreen(): ReactElement {
       <SignedOutNotice />
       {signedIn ? <BackupCard /> : <SignInInvitation />}
       <SectionLabel>{t('settings.data')}</SectionLabel>
+      <ImportHistory />
       <DownloadData />
       <LinkCard
         icon="trash-2"

@@ -6,3 +6,7 @@ export function discardFile(uri: string): void {
   const file = new File(uri);
   if (file.exists) file.delete();
 }
+
+export function readText(uri: string): Promise<string> {
+  return new File(uri).text();
+}

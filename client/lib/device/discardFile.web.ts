@@ -1,3 +1,0 @@
-export function discardFile(uri: string): void {
-  URL.revokeObjectURL(uri);
-}
