@@ -64,9 +64,11 @@ function columnsIn(headings: readonly string[]): Record<keyof typeof NAMES, numb
 
 /** Finds the heading row and its separator, and reads the rows under it. Null if there is none. */
 export function readTable(
-  text: string,
+  content: string,
   maxRows = Infinity,
 ): Table | 'unclosedQuote' | 'tooManyRows' | null {
+  // The parser expects one kind of line end, and a file that was appended to may have two.
+  const text = content.replace(/\r\n?/g, '\n');
   for (const delimiter of DELIMITERS) {
     const top = Papa.parse<string[]>(text, { delimiter, preview: HEADER_WITHIN_ROWS }).data;
     const headerIndex = top.findIndex((cells) => columnsIn(cells));

@@ -21,6 +21,7 @@ it.each([
   '#Units: kg\n\n#date;weight;weight trend\n2025-11-04T12:00:00.000Z;71.5;71\n2025-11-23T12:00:00.000Z;70.9000015258789;71',
   '\uFEFFTabelle;\nDatum;Gewicht in kg\n04.11.2025;71,5\n05.11.2025;0\n;\n23.11.25;70,9',
   'DATE\tTIME\tWEIGHT\n11/4/2025\t7:20 AM\t71.5 kg\n11/23/2025\t11:30 PM\t156.3 lbs',
+  'Date,Weight (kg)\r\n2025-11-04,7.15E+01\n2025-11-23,70.9\r\n',
   'Day|KG\nTuesday, November 4th, 2025|71.5\n45984|70.9',
 ])('reads %j', (text) => {
   for (const zone of ['America/Los_Angeles', 'Asia/Tokyo']) {

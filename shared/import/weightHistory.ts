@@ -61,7 +61,7 @@ function readRow(
   if (row.overfull) return ['extraCells', row.weight];
   const figure = withoutUnit(row.weight).trim().replace(',', '.');
   if (/^(0*\.?0*|-+|n\/?a|null)$/i.test(figure)) return ['noWeight', row.date];
-  if (!/^\+?\d+\.?\d*$/.test(figure)) return ['badWeight', row.weight];
+  if (!/^\+?\d+\.?\d*(e\+?\d+)?$/i.test(figure)) return ['badWeight', row.weight];
   const weightKg = toKg(Number(figure), unit);
   if (weightKg < WEIGHT_KG.min || weightKg > WEIGHT_KG.max) return ['outOfRange', row.weight];
 
