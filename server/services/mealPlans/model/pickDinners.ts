@@ -2,12 +2,13 @@ import { DAYS_IN_PLAN } from '@shared/meals/mealPlan';
 import type { Ask } from '../../languageModel';
 import type { ShortlistedDinner } from '../dinnerShortlist';
 import type { Preferences } from '../preferences';
-import { dinnerQuestion } from './questions';
+import { dinnerQuestion, shortNames } from './questions';
 
-/** Dish ids by name. Side dishes are left off where that is clear, since each word costs time. */
-function byName(dinners: readonly ShortlistedDinner[]): Map<string, string> {
-  const short = new Map(dinners.map(({ name, id }) => [name.replace(/ with .*/, ''), id]));
-  return short.size === dinners.length ? short : new Map(dinners.map(({ name, id }) => [name, id]));
+/** Side dishes are left off where that is clear, since each word costs time. */
+function namesOf(dinners: readonly ShortlistedDinner[]): string[] {
+  const names = dinners.map(({ name }) => name);
+  const mains = names.map((name) => name.replace(/ with .*/, ''));
+  return new Set(mains).size === names.length ? mains : names;
 }
 
 /** The ids of the dinners that the model chose, one for each night; none if it gave no answer. */
@@ -17,11 +18,13 @@ export async function pickDinners(
   ask: Ask,
 ): Promise<string[]> {
   const nights = Array.from({ length: DAYS_IN_PLAN }, (_, night) =>
-    byName(shortlist.filter((_dinner, rank) => rank % DAYS_IN_PLAN === night)),
-  ).filter((choices) => choices.size > 1);
+    shortlist.filter((_dinner, rank) => rank % DAYS_IN_PLAN === night),
+  ).filter((dinners) => dinners.length > 1);
   if (nights.length === 0) return [];
-  const names = nights.map((choices) => [...choices.keys()]);
   const wishes = [...likes, ...cuisines.map((cuisine) => `${cuisine} food`)];
-  const answer = await ask(dinnerQuestion(wishes, names));
-  return answer?.dinners.flatMap((name, night) => nights[night]?.get(name) ?? []) ?? [];
+  const answer = await ask(dinnerQuestion(wishes, nights.map(namesOf)));
+  return nights.flatMap((dinners, night) => {
+    const picked = shortNames(namesOf(dinners)).indexOf(answer?.dinners[night] ?? '');
+    return dinners[picked]?.id ?? [];
+  });
 }

@@ -59,12 +59,20 @@ function dinnerInput(likes: readonly string[], nights: readonly string[][]): str
   return [...choices, `The diner likes: ${likes.join(', ') || 'variety'}`].join('\n');
 }
 
+/** A dish is answered by the first words that tell it apart, since writing is the slow part. */
+export function shortNames(names: readonly string[]): string[] {
+  for (let length = 2; ; length += 1) {
+    const short = names.map((name) => name.split(' ', length).join(' '));
+    if (new Set(short).size === new Set(names).size) return short;
+  }
+}
+
 /** Each night has dishes of its own, since a grammar cannot forbid repeats within one list. */
 export function dinnerQuestion(
   likes: readonly string[],
   nights: readonly string[][],
 ): Question<{ dinners: string[] }> {
-  const [first = z.string(), ...others] = nights.map((names) => z.enum(names));
+  const [first = z.string(), ...others] = nights.map((names) => z.enum(shortNames(names)));
   const exampleNights = [
     ['Beef stew', 'Lemon chicken'],
     ['Chicken fajitas', 'Baked trout'],
@@ -81,7 +89,7 @@ export function dinnerQuestion(
     ],
     input: dinnerInput(likes, nights),
     answer: z.object({ dinners: z.tuple([first, ...others]) }),
-    maxTokens: 160,
+    maxTokens: 120,
   };
 }
 
