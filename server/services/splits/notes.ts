@@ -163,7 +163,7 @@ export function cautionsFor(
     ...healthCautions(brief),
     ...(notUnderstood.length > 0
       ? [
-          'Some of your text was not understood, so the plan may not allow for it. Check each exercise yourself, or reword it.',
+          'Some of your text was not understood, so the plan may not allow for it. Check each exercise yourself, or reword it. If it is about your health, ask a doctor before you start.',
         ]
       : []),
     ...(missing.length > 0

@@ -1,4 +1,5 @@
 import { isCompound, takesLoad, type Exercise, type MuscleGroup } from '@shared/exercises';
+import { SHORT_SESSION_MINUTES } from '@shared/splits/dose';
 import { itemSeconds, workoutSeconds } from '@shared/splits/length';
 import { allowanceFor, type Allowance } from './allowance';
 import { candidatesFor, ranked, wishMerit } from './choose';
@@ -140,6 +141,8 @@ function clashOf(exercise: Exercise, day: DraftDay, { days, brief }: Draft): num
 function fill(slot: Slot, day: DraftDay, draft: Draft, allowance: Allowance): void {
   const { brief, random } = draft;
   const uses = timesUsed(draft);
+  // A short week has few choices to make, so each must vary more for a new seed to show.
+  const chance = brief.request.minutesPerSession <= SHORT_SESSION_MINUTES ? 3 : 1.8;
   const candidates = candidatesFor(slot, brief).filter(
     ({ exercise }) => !includes(day.entries, exercise),
   );
@@ -147,7 +150,10 @@ function fill(slot: Slot, day: DraftDay, draft: Draft, allowance: Allowance): vo
     const isPreferred =
       isCompound(exercise) && uses(exercise) === 0 && brief.preferredIds.includes(exercise.id);
     return (
-      20 * Number(isPreferred) - 2 * uses(exercise) - clashOf(exercise, day, draft) + 1.8 * random()
+      20 * Number(isPreferred) -
+      2 * uses(exercise) -
+      clashOf(exercise, day, draft) +
+      chance * random()
     );
   });
   const entry = choices
