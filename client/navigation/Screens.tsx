@@ -5,18 +5,31 @@ import { useAppSelector } from '@/hooks/useStore';
 import { DeleteAccountScreen } from '@/screens/account/DeleteAccountScreen';
 import { DeleteDataScreen } from '@/screens/account/DeleteDataScreen';
 import { SignInScreen } from '@/screens/account/SignInScreen';
+import { ExerciseScreen } from '@/screens/exercises/ExerciseScreen';
+import { LibraryScreen } from '@/screens/exercises/LibraryScreen';
 import { CelebrationScreen } from '@/screens/goals/CelebrationScreen';
 import { GoalDetailScreen } from '@/screens/goals/GoalDetailScreen';
 import { GoalEditorScreen } from '@/screens/goals/GoalEditorScreen';
 import { GoalsScreen } from '@/screens/goals/GoalsScreen';
+import { MealPlanFormScreen } from '@/screens/meals/MealPlanFormScreen';
+import { MealPlanScreen } from '@/screens/meals/MealPlanScreen';
+import { ShoppingListScreen } from '@/screens/meals/ShoppingListScreen';
 import { AboutYouScreen } from '@/screens/onboarding/AboutYouScreen';
 import { AcceptDisclaimerScreen } from '@/screens/onboarding/AcceptDisclaimerScreen';
+import { ReportPlanScreen } from '@/screens/plans/ReportPlanScreen';
 import { DisclaimerTextScreen } from '@/screens/settings/DisclaimerTextScreen';
 import { EditProfileScreen } from '@/screens/settings/EditProfileScreen';
 import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
+import { SplitPreviewScreen } from '@/screens/splits/SplitPreviewScreen';
+import { SplitQuestionsScreen } from '@/screens/splits/SplitQuestionsScreen';
 import { LogWeightScreen } from '@/screens/weight/LogWeightScreen';
+import { LiveWorkoutScreen } from '@/screens/workouts/LiveWorkoutScreen';
+import { PastWorkoutsScreen } from '@/screens/workouts/PastWorkoutsScreen';
+import { SheetEditorScreen } from '@/screens/workouts/SheetEditorScreen';
+import { SheetScreen } from '@/screens/workouts/SheetScreen';
 
 import { CelebrationTrigger } from './CelebrationTrigger';
+import { modalOptions, pageOptions, screenLayout } from './presentation';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
 
@@ -27,7 +40,8 @@ export function Screens(): ReactElement {
   const onboarded = useAppSelector((state) => state.records.profile !== null);
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={pageOptions}
+      screenLayout={screenLayout}
       layout={({ children, state }) => (
         <>
           {children}
@@ -44,11 +58,23 @@ export function Screens(): ReactElement {
           <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
           <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
           <Stack.Screen name="DeleteData" getComponent={() => DeleteDataScreen} />
-          <Stack.Group screenOptions={{ presentation: 'modal' }}>
+          <Stack.Screen name="MealPlan" getComponent={() => MealPlanScreen} />
+          <Stack.Screen name="ShoppingList" getComponent={() => ShoppingListScreen} />
+          <Stack.Screen name="Sheet" getComponent={() => SheetScreen} />
+          <Stack.Screen name="LiveWorkout" getComponent={() => LiveWorkoutScreen} />
+          <Stack.Screen name="PastWorkouts" getComponent={() => PastWorkoutsScreen} />
+          <Stack.Group screenOptions={modalOptions}>
             <Stack.Screen name="LogWeight" getComponent={() => LogWeightScreen} />
             <Stack.Screen name="GoalEditor" getComponent={() => GoalEditorScreen} />
             <Stack.Screen name="Celebration" getComponent={() => CelebrationScreen} />
             <Stack.Screen name="EditProfile" getComponent={() => EditProfileScreen} />
+            <Stack.Screen name="MealPlanForm" getComponent={() => MealPlanFormScreen} />
+            <Stack.Screen name="ReportPlan" getComponent={() => ReportPlanScreen} />
+            <Stack.Screen name="SheetEditor" getComponent={() => SheetEditorScreen} />
+            <Stack.Screen name="Library" getComponent={() => LibraryScreen} />
+            <Stack.Screen name="Exercise" getComponent={() => ExerciseScreen} />
+            <Stack.Screen name="SplitQuestions" getComponent={() => SplitQuestionsScreen} />
+            <Stack.Screen name="SplitPreview" getComponent={() => SplitPreviewScreen} />
           </Stack.Group>
         </>
       ) : (
@@ -60,7 +86,7 @@ export function Screens(): ReactElement {
       <Stack.Screen
         name="SignIn"
         navigationKey={String(onboarded)}
-        options={{ presentation: 'modal' }}
+        options={modalOptions}
         getComponent={() => SignInScreen}
       />
     </Stack.Navigator>

@@ -1,8 +1,12 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { WholeSheet } from '@/lib/database/sheets';
 import type { SavedEntry } from '@/lib/database/weightEntries';
 import type { Intent } from '@shared/accounts/signIn';
+import type { PlanReport } from '@shared/plans/report';
+import type { SplitRequest } from '@shared/splits/request';
+import type { Split } from '@shared/splits/split';
 
 export type TabRoutes = {
   Home: undefined;
@@ -27,12 +31,23 @@ export type StackRoutes = {
   SignIn: { intent: Intent };
   DeleteAccount: undefined;
   DeleteData: undefined;
+  Sheet: { sheetId: string };
+  SheetEditor: { sheet?: WholeSheet; picked?: { id: string; exerciseId: string } } | undefined;
+  LiveWorkout: undefined;
+  PastWorkouts: undefined;
+  Library: { picking: boolean } | undefined;
+  Exercise: { exerciseId: string };
+  SplitQuestions: undefined;
+  SplitPreview: { request: SplitRequest; split: Split };
+  MealPlanForm: undefined;
+  MealPlan: { planId: string };
+  ShoppingList: { planId: string };
+  ReportPlan: Pick<PlanReport, 'kind' | 'plan'>;
 };
 
 export type RouteProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation is typed
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merges into its interface
     interface RootParamList extends StackRoutes {}

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { EARLIEST_YEAR, HEIGHT_CM, NOTE_MAX_LENGTH, SHEET, WEIGHT_KG } from '../limits';
 import { savedMealPlanSchema } from '../meals/mealPlan';
+import { MAX_NOTE_LENGTH } from '../plans/notes';
 import { UNITS } from '../weight/units';
 
 function inUtc(text: string): string {
@@ -55,6 +56,8 @@ const sheet = z.object({
   name: z.string().min(1).max(SHEET.nameLength),
   source: z.enum(['manual', 'generated']),
   dayLabel: z.string().max(SHEET.nameLength).nullable().default(null),
+  /** A generated sheet's advice to see a doctor first. */
+  caution: z.string().max(MAX_NOTE_LENGTH).optional(),
 });
 
 const sheetItem = z.object({
@@ -69,6 +72,8 @@ const sheetItem = z.object({
 
 const session = z.object({
   sheetId: recordId,
+  /** The sheet as it was, so that editing or deleting it keeps the history. */
+  sheet: sheet.optional(),
   startedAt: instant,
   finishedAt: instant.nullable().default(null),
   status: z.enum(['in_progress', 'finished', 'abandoned']),
@@ -77,6 +82,9 @@ const session = z.object({
 const setLog = z.object({
   sessionId: recordId,
   exerciseId,
+  /** The exercise's place in the workout, and the rest that follows this set. */
+  order: z.int().min(0).max(1000).optional(),
+  restSec: within(SHEET.restSec).int().optional(),
   setIndex: z.int().min(0).max(1000),
   reps: within(SHEET.reps).int(),
   loadKg: within(SHEET.loadKg),

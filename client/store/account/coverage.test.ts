@@ -12,11 +12,13 @@ const STORAGE_APIS =
 const COVERED = {
   'lib/database/open.ts': ["openDatabaseAsync('tracker.db')"],
   'lib/deviceServices.ts': [],
+  'lib/device/alerts.ts': [],
   'lib/device/discardFile.ts': ['Paths.cache'],
   'lib/device/photoFolder.ts': ["Paths.document, 'photos'"],
   'lib/device/photoFolder.web.ts': ["getDirectoryHandle('photos'"],
   'lib/device/pickPhoto.ts': [],
   'lib/device/scratch.ts': ['Paths.cache, name', 'Paths.cache, EXPORTS'],
+  'lib/device/sharePdf.ts': [],
   'lib/device/tokenStore.ts': ['setItemAsync(KEY'],
   'lib/device/tokenStore.web.ts': ['localStorage.setItem(KEY'],
 };

@@ -37,7 +37,7 @@ const ACTIONS = {
   removeGoal: (phone, pick) => phone.run(deleteGoal(goalOf(phone, pick))),
   sync: (phone) => phone.run(syncNow()),
   syncAgain: (phone) => phone.run(syncNow()),
-  offline: syncWith(/sync/, faults.offline),
+  offline: syncWith(/ \/sync/, faults.offline),
   lostPush: syncWith(/push/, faults.lostReply),
   lostUpload: syncWith(/^PUT/, faults.lostReply),
   restart: (phone) => phone.launch(),
@@ -50,15 +50,13 @@ const step = fc.tuple(
   fc.boolean(),
 );
 const contents = (phone, type) =>
-  phone
-    .rows(type)
-    .map(({ id, updatedAt, deleted, data, syncState }) => ({
-      id,
-      updatedAt,
-      deleted,
-      data,
-      syncState,
-    }));
+  phone.rows(type).map(({ id, updatedAt, deleted, data, syncState }) => ({
+    id,
+    updatedAt,
+    deleted,
+    data,
+    syncState,
+  }));
 
 it('brings three phones with wrong clocks to the latest version of everything', async () => {
   const skew = fc.constantFrom(-400 * DAY, -60_000, 0, 0, 400 * DAY);
