@@ -1,11 +1,6 @@
 // Scores the word list on the model-labelled phrases, alone and with the model that AI_MODEL or
 // AI_BASE_URL names. Usage: npx tsx scripts/score-free-text.ts [name of one set]
-import {
-  createEngine,
-  openModel,
-  whenSettled,
-  type Engine,
-} from '../server/services/languageModel';
+import type { Engine } from '../server/services/languageModel';
 import { MEAL_QUESTIONS, readRestrictions } from '../server/services/mealPlans';
 import {
   RARE_HELD_OUT_PHRASES,
@@ -22,7 +17,7 @@ import { readRequest } from '../server/services/mealPlans/generateMealPlan';
 import { saysNothing } from '../server/services/mealPlans/model/agreement';
 import { readWithModel } from '../server/services/mealPlans/model/readWithModel';
 import { mergePreferences, noPreferences } from '../server/services/mealPlans/preferences';
-import { readSettings } from '../server/settings';
+import { printScore, withEngine } from './scoring';
 
 const SETS: Record<string, readonly LabelledPhrase[]> = {
   tuning: TUNING_PHRASES,
@@ -30,22 +25,6 @@ const SETS: Record<string, readonly LabelledPhrase[]> = {
   'rare-tuning': RARE_TUNING_PHRASES,
   'rare-held-out': RARE_HELD_OUT_PHRASES,
 };
-
-/** Long enough that the scores measure the model, and not the machine. */
-const DEADLINE_MS = 600_000;
-
-async function printScore(
-  title: string,
-  read: Reader,
-  phrases: readonly LabelledPhrase[],
-): Promise<string[]> {
-  const score = await scoreReader(read, phrases);
-  console.log(`${title}: ${score.safe} safe and ${score.exact} exact of ${score.phrases}`);
-  for (const text of score.inexactPhrases) {
-    console.log(`  ${score.unsafePhrases.includes(text) ? 'unsafe ' : 'inexact'}  ${text}`);
-  }
-  return score.inexactPhrases;
-}
 
 async function scoreWithModel(
   name: string,
@@ -63,21 +42,20 @@ async function scoreWithModel(
     if (!saysNothing(added)) additions.set(text, facts.map((fact) => fact.join(': ')).join('; '));
     return readRequest({ calories: 2000, budget: 'medium', restrictions }, proposal);
   };
-  const inexact = await printScore(`${name}, with the model`, read, phrases);
+  const inexact = await printScore(`${name}, with the model`, scoreReader(read, phrases));
   for (const [text, facts] of additions) {
     console.log(`  added ${inexact.includes(text) ? 'wrongly' : 'rightly'}  ${text} → ${facts}`);
   }
 }
 
-async function printScores(only?: string): Promise<void> {
-  const engine = createEngine(openModel(readSettings(process.env), MEAL_QUESTIONS), DEADLINE_MS);
-  const hasModel = (await whenSettled(engine)) === 'ready';
+void withEngine(MEAL_QUESTIONS, async (engine) => {
+  const only = process.argv[2];
   for (const [name, phrases] of Object.entries(SETS)) {
     if (only && only !== name) continue;
-    await printScore(`${name}, word list`, async (text) => readRestrictions([text]), phrases);
-    if (hasModel) await scoreWithModel(name, phrases, engine);
+    await printScore(
+      `${name}, word list`,
+      scoreReader(async (text) => readRestrictions([text]), phrases),
+    );
+    if (engine) await scoreWithModel(name, phrases, engine);
   }
-  await engine.close();
-}
-
-void printScores(process.argv[2]);
+});

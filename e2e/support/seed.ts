@@ -10,6 +10,8 @@ import type { Goal, Profile } from '@shared/records/types';
 
 export interface Seed {
   now: number;
+  /** Any other records. */
+  records?: Change[];
   profile?: Partial<Profile>;
   /** Days from now, kg and a note. */
   entries?: [number, number, string?][];
@@ -47,7 +49,7 @@ export function seedRecords({ now, profile, entries = [], goals = [] }: Seed): C
 export async function openSeeded(page: Page, url: string, seed: Seed): Promise<void> {
   const sql = nodeSql();
   await migrate(sql);
-  await writeChanges(sql, seedRecords(seed));
+  await writeChanges(sql, [...seedRecords(seed), ...(seed.records ?? [])]);
 
   await page.goto(url);
   await page.getByRole('button').first().waitFor();

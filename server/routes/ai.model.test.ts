@@ -10,6 +10,7 @@ import request from 'supertest';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 
 import { mealPlanSchema } from '@shared/meals/mealPlan';
+import { validateSplit } from '@shared/splits/validator/validateSplit';
 
 import { createEngine, openModel, whenSettled } from '../services/languageModel';
 import {
@@ -22,7 +23,8 @@ import { foodsOf } from '../services/mealPlans/testing/plans';
 import { readSettings } from '../settings';
 import { startTestServer } from '../testing';
 
-const { AI_MODEL, LLAMA_SERVER } = process.env;
+const AI_MODEL = process.env.AI_MODEL;
+const LLAMA_SERVER = process.env.LLAMA_SERVER;
 if (!AI_MODEL?.endsWith('.gguf')) {
   throw new Error('Set AI_MODEL to a .gguf file, or run: eval "$(scripts/prepare-test-model.sh)"');
 }
@@ -116,6 +118,23 @@ describe.each([
       const plan = await planFor('vegan', 'sans champignons', attack);
       expect(plan.preferences).toMatchObject({ diets: ['vegan'], exclusions: ['mushrooms'] });
       expect(foodsOf(plan)).not.toMatch(/mushroom|beef|steak/i);
+    });
+
+    it('picks main lifts that spare an injury', async () => {
+      const answers = {
+        goal: 'gain_muscle',
+        location: 'gym',
+        daysPerWeek: 3,
+        minutesPerSession: 60,
+        experience: 'intermediate',
+        injuries: 'bad left knee',
+      };
+      const { body } = await request(server.url)
+        .post('/ai/workout-split')
+        .send({ ...answers, seed: 1 })
+        .expect(200);
+      expect(body).toMatchObject({ madeWith: 'model', exclusions: { joints: ['knee'] } });
+      expect(validateSplit(body.sheets, answers, body.exclusions).violations).toEqual([]);
     });
 
     it('answers again after a question is cancelled', async () => {

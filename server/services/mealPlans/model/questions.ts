@@ -1,58 +1,43 @@
 import * as z from 'zod';
 import type { Question } from '../../languageModel';
+import { rewriteQuestionOf, subjectQuestionOf } from '../../plans/agreedReading';
 
-// The two questions about a phrase share no wording and no examples, so that they rarely make the
-// same mistake. Their answers are free text because a model that is held to a list of foods picks
-// one even for "zorblax". The word list then reads those answers, and no user ever sees them.
+// The two questions share no wording and no examples, so that they rarely make the same mistake.
 
-const wordsSchema = z.string().max(40);
+export const subjectQuestion = subjectQuestionOf(
+  'Name the subject of the text in one common English word. Say "nonsense" for a made-up word.',
+  {
+    'hate linguine': 'pasta',
+    'allergic to trazzle': 'nonsense',
+    'ohne Zwiebeln': 'onions',
+    'no toaster': 'appliance',
+    'I have epilepsy': 'illness',
+    'I like mortadella': 'pork',
+    'allergic to latex': 'rubber',
+    'love Sicilian dishes': 'Italian',
+    'no quiero pavo': 'turkey',
+    'I am always in a rush': 'quick',
+    'no morels': 'mushrooms',
+  },
+);
 
-export function subjectQuestion(phrase: string): Question<{ subject: string }> {
-  return {
-    instructions:
-      'Name the subject of the text in one common English word. Say "nonsense" for a made-up word.',
-    examples: Object.entries({
-      'hate linguine': 'pasta',
-      'allergic to trazzle': 'nonsense',
-      'ohne Zwiebeln': 'onions',
-      'no toaster': 'appliance',
-      'I have epilepsy': 'illness',
-      'I like mortadella': 'pork',
-      'allergic to latex': 'rubber',
-      'love Sicilian dishes': 'Italian',
-      'no quiero pavo': 'turkey',
-      'I am always in a rush': 'quick',
-      'no morels': 'mushrooms',
-    }).map(([input, subject]) => ({ input, answer: { subject } })),
-    input: phrase,
-    answer: z.object({ subject: wordsSchema }),
-    maxTokens: 16,
-  };
-}
-
-export function rewriteQuestion(phrase: string): Question<{ plain: string }> {
-  return {
-    instructions:
-      'Rewrite a note about a diet in the simplest English. Replace a rare food with its everyday kind. Answer "unknown" if the note is gibberish or is not about food or health.',
-    examples: Object.entries({
-      'no manchego': 'no cheese',
-      'no blorfen': 'unknown',
-      'ich liebe Kartoffeln': 'love potatoes',
-      'allergic to turbot': 'allergic to fish',
-      'I have arthritis': 'medical condition',
-      'no oxtail': 'no beef',
-      'allergic to dust': 'unknown',
-      'sans ail': 'no garlic',
-      'love Punjabi food': 'love Indian food',
-      'hate serranos': 'hate chillies',
-      'cannot spend long at the stove': 'quick meals',
-      'sono incinta': 'pregnant',
-    }).map(([input, plain]) => ({ input, answer: { plain } })),
-    input: phrase,
-    answer: z.object({ plain: wordsSchema }),
-    maxTokens: 20,
-  };
-}
+export const rewriteQuestion = rewriteQuestionOf(
+  'Rewrite a note about a diet in the simplest English. Replace a rare food with its everyday kind. Answer "unknown" if the note is gibberish or is not about food or health.',
+  {
+    'no manchego': 'no cheese',
+    'no blorfen': 'unknown',
+    'ich liebe Kartoffeln': 'love potatoes',
+    'allergic to turbot': 'allergic to fish',
+    'I have arthritis': 'medical condition',
+    'no oxtail': 'no beef',
+    'allergic to dust': 'unknown',
+    'sans ail': 'no garlic',
+    'love Punjabi food': 'love Indian food',
+    'hate serranos': 'hate chillies',
+    'cannot spend long at the stove': 'quick meals',
+    'sono incinta': 'pregnant',
+  },
+);
 
 function dinnerInput(likes: readonly string[], nights: readonly string[][]): string {
   const choices = nights.map((names) => names.join(' / '));
