@@ -22,7 +22,8 @@ import { foodsOf } from '../services/mealPlans/testing/plans';
 import { readSettings } from '../settings';
 import { startTestServer } from '../testing';
 
-const { AI_MODEL, LLAMA_SERVER } = process.env;
+const AI_MODEL = process.env.AI_MODEL;
+const LLAMA_SERVER = process.env.LLAMA_SERVER;
 if (!AI_MODEL?.endsWith('.gguf')) {
   throw new Error('Set AI_MODEL to a .gguf file, or run: eval "$(scripts/prepare-test-model.sh)"');
 }
