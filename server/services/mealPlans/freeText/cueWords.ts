@@ -5,7 +5,7 @@ export const DIET_WORDS: Record<Diet, string> = {
   vegetarian:
     'vegetarian, vegetarianism, veggie, meatless, meat free, lacto ovo, ovo lacto, vegetariano, vegetariana',
   vegan: 'vegan, veganism, plant based, animal product, wfpb, vegano, vegana',
-  'lactose-free': 'lactose, lactose free, lactosa, laktose',
+  'lactose-free': 'lactose, lactos, lactose free, lactosa, laktose',
   'gluten-free':
     'gluten free, glutenfree, gf, celiac, coeliac, celiac disease, coeliac disease, celiaco, celiaca',
   pescatarian: 'pescatarian, pescetarian, pesco vegetarian',
@@ -53,7 +53,7 @@ export const CUE_WORDS = {
   avoidAfter:
     'gross, disgusting, yuck, awful, horrible, nasty, bad, sick, ill, nausea, upset, hurt, bloat, bloated, bloating, migraine, headache, forbidden, banned, off limits, problem, issue, trigger, aversion',
   free: 'free',
-  allergic: 'allergic, intolerant, sensitive, react, allergique, allergisch, alergico, alergica',
+  allergic: 'allergic, intolerant, intolerent, sensitive, react, allergique, allergisch, alergico, alergica',
   allergyAfter:
     'allergy, allergen, intolerance, sensitivity, reaction, anaphylaxis, anaphylactic, epipen, hives, rash, swelling, swell, dangerous, deadly, kill, allergie, alergia',
   like: 'like, love, enjoy, adore, prefer, want, crave, fancy, fan, keen, favourite, favorite, add, include, more, extra, lots, plenty, yes, give me more, cant live without, cant get enough, nothing but',

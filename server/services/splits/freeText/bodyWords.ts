@@ -116,7 +116,7 @@ export const CONDITION_WORDS: Record<string, Effect> = {
   'whiplash, torticollis': { joints: ['neck'] },
   'frozen shoulder, slap tear': { joints: ['shoulder'] },
   'tennis elbow, golfers elbow, epicondylitis': { joints: ['elbow'] },
-  'carpal tunnel, carpal, de quervain, tfcc': { joints: ['wrist'] },
+  'carpal tunnel, carpal, de quervain, tfcc, rsi, repetitive strain': { joints: ['wrist'] },
   'sciatica, sciatic, lumbago, backache, scoliosis, spondylolisthesis, spondylitis, stenosis': {
     joints: ['lower_back'],
   },
@@ -141,11 +141,11 @@ export const CONDITION_WORDS: Record<string, Effect> = {
   'thin floor, neighbour, neighbor, quiet, low impact, apartment': { movements: ['jumping'] },
   'low ceiling': { movements: ['overhead', 'jumping'] },
   angina: { healthFlags: ['chest pain'] },
-  'heart, heart attack, heart failure, heart disease, heart condition, cardiac, cardiologist, coronary, cardiomyopathy, arrhythmia, afib, atrial fibrillation, tachycardia, palpitation, murmur, pacemaker, stent, bypass, aneurysm':
+  'heart, heartbeat, irregular pulse, heart attack, heart failure, heart disease, heart condition, cardiac, cardiologist, coronary, cardiomyopathy, arrhythmia, afib, atrial fibrillation, tachycardia, palpitation, murmur, pacemaker, stent, bypass, aneurysm':
     { healthFlags: ['heart trouble'] },
-  'faint, fainted, fainting, pass out, passed out, passing out, black out, blacked out, blackout, dizzy, dizziness, lightheaded, light headed, vertigo, syncope, collapsed':
+  'faint, fainted, fainting, pass out, passed out, passing out, black out, blacked out, blackout, dizzy, dizziness, lightheaded, light headed, vertigo, room spins, head spins, woozy, keel over, syncope, collapsed':
     { healthFlags: ['fainting'] },
-  'pregnant, pregnancy, expecting, trimester, prenatal, postpartum, postnatal, gave birth, had a baby, embarazada, schwanger':
+  'pregnant, pregnancy, expecting, weeks along, months along, weeks gone, months gone, baby due, due date, trimester, prenatal, postpartum, postnatal, gave birth, had a baby, embarazada, schwanger':
     { healthFlags: ['pregnancy'] },
   'stroke, seizure, epilepsy, epileptic, concussion, blood clot, dvt, embolism, short of breath, shortness of breath, breathless, cant breathe, copd, chemo, chemotherapy, cancer, dialysis':
     { healthFlags: ['serious condition'] },
@@ -155,7 +155,7 @@ export const CONDITION_WORDS: Record<string, Effect> = {
 
 /** Recent unless the sentence dates it years back. */
 export const SURGERY_WORDS =
-  'surgery, surgical, operation, operated, op, post op, postop, reconstruction, replacement, replaced, arthroscopy, fusion, c section, caesarean, cesarean, stitches, appendectomy, hysterectomy, mastectomy';
+  'surgery, surgical, operation, operated, op, post op, postop, reconstruction, replacement, replaced, arthroscopy, fusion, c section, caesarean, cesarean, stitches, appendix out, tonsils out, gallbladder out, removed, transplant, keyhole, appendectomy, hysterectomy, mastectomy';
 
 export const MOVEMENT_WORDS: Record<Movement, string> = {
   jumping: 'jump, jumping, hop, hopping, plyo, plyometric, impact, high impact, bouncing, skipping',
