@@ -1,8 +1,14 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useRef } from 'react';
+import {
+  infiniteQueryOptions,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
 
 import { ENTRY_PAGE_SIZE, type SavedEntry } from '@/lib/database/weightEntries';
 import { photoUri } from '@/store/photos';
+import type { Dispatch } from '@/store/store';
 import { loadEntryPage } from '@/store/weightEntries';
 
 import { useAppDispatch, useHistory } from './useStore';
@@ -14,27 +20,45 @@ interface Entries {
   retry(): void;
 }
 
-/** Weight entries with their notes and photos, newest first, read a page at a time. */
-export function useEntries(): Entries {
-  const dispatch = useAppDispatch();
-  const { data, isError, isFetching, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
-    queryKey: ['entries'],
+const ENTRIES = ['entries'];
+/** After the frame that shows a save. */
+const REFRESH_AFTER_MS = 100;
+
+function entriesQuery(dispatch: Dispatch) {
+  return infiniteQueryOptions({
+    queryKey: ENTRIES,
     queryFn: ({ pageParam }) => dispatch(loadEntryPage(pageParam)),
     initialPageParam: null as SavedEntry | null,
     getNextPageParam: (page) => page[ENTRY_PAGE_SIZE - 1],
+    gcTime: Infinity,
   });
+}
 
+/** Rereads the listed entries after each change, so that Progress opens with its first rows at hand. */
+export function useEntriesKeptFresh(): void {
+  const dispatch = useAppDispatch();
+  const client = useQueryClient();
   const history = useHistory();
-  const listed = useRef(history);
   useEffect(() => {
-    if (listed.current !== history) void refetch();
-    listed.current = history;
-  }, [history, refetch]);
+    const timer = setTimeout(async () => {
+      // A read under way may be from before the change.
+      await client.cancelQueries({ queryKey: ENTRIES });
+      await client.prefetchInfiniteQuery(entriesQuery(dispatch));
+    }, REFRESH_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [client, dispatch, history]);
+}
 
+/** Weight entries with their notes and photos, newest first, read a page at a time. */
+export function useEntries(): Entries {
+  const { data, isError, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+    ...entriesQuery(useAppDispatch()),
+    staleTime: Infinity,
+  });
   return {
     entries: useMemo(() => data?.pages.flat() ?? [], [data]),
     failed: isError,
-    loadMore: () => void (hasNextPage && !isFetching && fetchNextPage()),
+    loadMore: () => void (hasNextPage && fetchNextPage({ cancelRefetch: false })),
     retry: () => void refetch(),
   };
 }

@@ -1,5 +1,5 @@
 import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Feather.json';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
 import { fonts, radius, size as sizes, type ColorName } from '@/constants/theme';
@@ -15,7 +15,7 @@ interface Props {
 }
 
 /** A Feather icon. It is decoration: the control or text beside it carries the meaning. */
-export function Icon({ name, size = 20, color = 'accent' }: Props): ReactElement {
+export const Icon = memo(function Icon({ name, size = 20, color = 'accent' }: Props): ReactElement {
   const styles = useStyles();
   const ink = useInk();
   return (
@@ -28,7 +28,7 @@ export function Icon({ name, size = 20, color = 'accent' }: Props): ReactElement
       {String.fromCodePoint(glyphs[name])}
     </Text>
   );
-}
+});
 
 export function IconTile({ name, size = sizes.tile, color = 'accent' }: Props): ReactElement {
   const styles = useStyles();

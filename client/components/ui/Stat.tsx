@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { space, type ColorName } from '@/constants/theme';
@@ -12,7 +12,7 @@ interface Props {
   color?: ColorName;
 }
 
-export function Stat({ label, value, detail, color }: Props): ReactElement {
+export const Stat = memo(function Stat({ label, value, detail, color }: Props): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
     <View accessible style={[styles.stat, fontScale > 1.3 && styles.wide]}>
@@ -29,7 +29,7 @@ export function Stat({ label, value, detail, color }: Props): ReactElement {
       )}
     </View>
   );
-}
+});
 
 /** Stats in two columns, or in one with large text. */
 export function StatGrid({ children }: { children: ReactNode }): ReactElement {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import { typeScale, type ColorName } from '@/constants/theme';
@@ -12,7 +12,7 @@ interface Props extends TextProps {
   level?: 1 | 2;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   centered,
@@ -30,7 +30,7 @@ export function Text({
       style={[styles.base, styles[variant], centered && styles.centered, ink[color], style]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   ...typeScale,

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 
 import { useHistory, useUnit } from '@/hooks/useStore';
 import { useToday } from '@/hooks/useToday';
@@ -20,7 +20,13 @@ export function LatestWeightCard({ latest }: { latest: WeighIn }): ReactElement 
   const navigation = useNavigation();
   const unit = useUnit();
   const today = useToday();
-  const points = dailyPoints(sinceDay(useHistory(), latest.day - TREND_DAYS));
+  const history = useHistory();
+  const points = useMemo(
+    () => dailyPoints(sinceDay(history, latest.day - TREND_DAYS)),
+    [history, latest],
+  );
+  // The figure comes first, and the line a frame later.
+  const drawn = useDeferredValue(points);
   const first = points.length > 1 ? points[0] : undefined;
   return (
     <Card onPress={() => navigation.navigate('Tabs', { screen: 'Progress' })}>
@@ -43,7 +49,7 @@ export function LatestWeightCard({ latest }: { latest: WeighIn }): ReactElement 
           )}
         </Row>
       </Stack>
-      {first && <MiniTrend points={points} label={t('home.trend')} />}
+      {drawn.length > 1 && <MiniTrend points={drawn} label={t('home.trend')} />}
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Polyline } from 'react-native-svg';
 
@@ -9,7 +9,10 @@ import type { DailyPoint } from '@shared/weight/history';
 const LEAST_SPREAD_KG = 2;
 
 /** A bare line through two or more daily points. It keeps the chart library off the launch path. */
-export function MiniTrend(props: { points: readonly DailyPoint[]; label: string }): ReactElement {
+export const MiniTrend = memo(function MiniTrend(props: {
+  points: readonly DailyPoint[];
+  label: string;
+}): ReactElement {
   const { points, label } = props;
   const palette = usePalette();
   const days = points.map(({ day }) => day);
@@ -35,6 +38,6 @@ export function MiniTrend(props: { points: readonly DailyPoint[]; label: string 
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ frame: { height: 64 } });

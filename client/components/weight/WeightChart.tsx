@@ -90,6 +90,7 @@ export function WeightChart({ history, spec, targetKg }: Props): ReactElement {
             showDots={false}
             showHorizontalGridLines
             legend={false}
+            accessibilityLabel={label}
             labelStrategy="skip"
             labelMinGap={space.lg}
             formatXLabel={(date) => format(date, dateFormat)}

@@ -10,14 +10,42 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { LatestWeightCard } from '@/components/weight/LatestWeightCard';
+import { useEntriesKeptFresh } from '@/hooks/useEntries';
 import { useActiveGoal } from '@/hooks/useGoals';
 import { useHistory } from '@/hooks/useStore';
 import { t } from '@/lib/i18n';
 
-export function HomeScreen(): ReactElement {
+/** The part of Home that a save changes. */
+function Overview(): ReactElement {
   const navigation = useNavigation();
   const goal = useActiveGoal();
   const latest = useHistory().at(-1);
+  useEntriesKeptFresh();
+  return (
+    <>
+      {goal && <ActiveGoalCard goal={goal} />}
+      {latest ? (
+        <LatestWeightCard latest={latest} />
+      ) : (
+        <EmptyState art="scale" title={t('home.emptyTitle')} message={t('home.emptyMessage')} />
+      )}
+      {!goal && (
+        <Card>
+          <Text color="muted">{t('home.goalInvitation')}</Text>
+          <Button
+            kind="outlined"
+            compact
+            label={t('goals.set')}
+            onPress={() => navigation.navigate('GoalEditor')}
+          />
+        </Card>
+      )}
+    </>
+  );
+}
+
+export function HomeScreen(): ReactElement {
+  const navigation = useNavigation();
   return (
     <Screen
       kind="tab"
@@ -41,23 +69,7 @@ export function HomeScreen(): ReactElement {
     >
       <SignedOutNotice />
       <RestoreProgress />
-      {goal && <ActiveGoalCard goal={goal} />}
-      {latest ? (
-        <LatestWeightCard latest={latest} />
-      ) : (
-        <EmptyState art="scale" title={t('home.emptyTitle')} message={t('home.emptyMessage')} />
-      )}
-      {!goal && (
-        <Card>
-          <Text color="muted">{t('home.goalInvitation')}</Text>
-          <Button
-            kind="outlined"
-            compact
-            label={t('goals.set')}
-            onPress={() => navigation.navigate('GoalEditor')}
-          />
-        </Card>
-      )}
+      <Overview />
     </Screen>
   );
 }

@@ -63,7 +63,7 @@ export function ProgressScreen(): ReactElement {
       <FlatList
         data={entries}
         renderItem={({ item }) => <EntryRow entry={item} unit={unit} today={today} />}
-        initialNumToRender={4}
+        initialNumToRender={2}
         windowSize={7}
         onEndReached={loadMore}
         contentContainerStyle={screenStyles.content}

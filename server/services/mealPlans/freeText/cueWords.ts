@@ -53,7 +53,8 @@ export const CUE_WORDS = {
   avoidAfter:
     'gross, disgusting, yuck, awful, horrible, nasty, bad, sick, ill, nausea, upset, hurt, bloat, bloated, bloating, migraine, headache, forbidden, banned, off limits, problem, issue, trigger, aversion',
   free: 'free',
-  allergic: 'allergic, intolerant, intolerent, sensitive, react, allergique, allergisch, alergico, alergica',
+  allergic:
+    'allergic, intolerant, intolerent, sensitive, react, allergique, allergisch, alergico, alergica',
   allergyAfter:
     'allergy, allergen, intolerance, sensitivity, reaction, anaphylaxis, anaphylactic, epipen, hives, rash, swelling, swell, dangerous, deadly, kill, allergie, alergia',
   like: 'like, love, enjoy, adore, prefer, want, crave, fancy, fan, keen, favourite, favorite, add, include, more, extra, lots, plenty, yes, give me more, cant live without, cant get enough, nothing but',

@@ -8,7 +8,8 @@ export const FOOD_SYNONYMS: Partial<Record<FoodTerm, string>> = {
   celery: 'celeriac, celery salt',
   crustaceans:
     'shrimp, prawn, crab, lobster, crayfish, crawfish, langoustine, scampi, krill, 🦐, 🦀, 🦞',
-  molluscs: 'mollusk, oyster, clam, squid, calamari, octopus, snail, cuttlefish, cockle, whelk, abalone, conch, periwinkle',
+  molluscs:
+    'mollusk, oyster, clam, squid, calamari, octopus, snail, cuttlefish, cockle, whelk, abalone, conch, periwinkle',
   eggs: 'egg white, egg yolk, yolk, omelette, omelet, ovo, huevo, oeuf, 🥚',
   fish: 'white fish, oily fish, finfish, anchovy, mackerel, haddock, herring, halibut, pollock, sea bass, catfish, swordfish, snapper, plaice, hake, monkfish, pike, perch, carp, eel, fish sauce, pescado, poisson, 🐟',
   shellfish: 'shell fish, marisco',
