@@ -12,10 +12,8 @@ export interface Database {
 /** Opens and migrates at once. If that fails, every job fails with the cause. */
 export function connect(open: () => Promise<Sql>): Database {
   const ready = open().then(async (sql) => {
-    // Nothing else opens the file, so locks and the journal need not be taken anew for each write.
     // Deleted content is overwritten, and the rollback journal keeps no copy after a commit.
     await sql.execAsync(`
-      PRAGMA locking_mode = EXCLUSIVE;
       PRAGMA secure_delete = ON;
       PRAGMA journal_mode = TRUNCATE;
       PRAGMA synchronous = FULL;
