@@ -15,7 +15,7 @@ async function startBenchDay(app) {
   await app.tap(/^Barbell Bench Press/);
   await app.fill({ 'Load (kg)': '40' });
   await app.save();
-  await app.tap(/Bench day/);
+  await app.tap(/Bench day.*exercise/);
   await app.tap('Start');
 }
 
@@ -28,7 +28,7 @@ test('acceptance 7: a tick starts the rest, and the next workout shows last time
   await expect(page.getByRole('timer')).toHaveText('1:00');
   await app.tap('Finish');
   await app.tap('Finish and save');
-  await app.tap(/Bench day/);
+  await app.tap(/Bench day.*exercise/);
   await app.tap('Start');
   await expect(app.text('10 × 40')).toHaveCount(1);
   await expect(app.text(AI_DISCLAIMER)).toHaveCount(0);
@@ -57,7 +57,7 @@ test('a reload in the middle of rest loses nothing', async ({ app, page }) => {
   await expect(tick(page, 3)).toBeChecked();
   await app.tap('Finish');
 
-  await app.tap(/Bench day/);
+  await app.tap(/Bench day.*exercise/);
   await app.tap('Delete sheet');
   await app.tap('Delete');
   await app.tap('Past workouts');

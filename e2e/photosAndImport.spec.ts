@@ -87,7 +87,7 @@ inEveryLook('photo compare and import', async ({ app, stop }) => {
   await app.tap('Back');
   await app.tab('Settings');
   await importFile(app, UNCLEAR);
-  await app.choose('lb');
   await app.choose('The day');
+  await app.choose('lb');
   await stop('import');
 });

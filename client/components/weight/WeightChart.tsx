@@ -57,9 +57,10 @@ export function WeightChart({ history, spec, targetKg }: Props): ReactElement {
     }));
     const valuesOf = (name: string): number[] =>
       rows.flatMap((row) => row[name as SeriesName] ?? []);
-    const drawn = seriesFor(palette, valuesOf('entry').length > 45 ? 1.75 : 3).filter(
-      ({ yKey }) => valuesOf(yKey).length > 0,
-    );
+    const drawn = seriesFor(
+      palette,
+      rows.length > 45 && valuesOf('entry').length > 10 ? 1.5 : 3,
+    ).filter(({ yKey }) => valuesOf(yKey).length > 0);
     const values = drawn.flatMap(({ yKey }) => valuesOf(yKey));
     const min = Math.floor(Math.min(...values) - 0.2);
     return {
