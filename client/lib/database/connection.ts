@@ -17,6 +17,8 @@ export function connect(open: () => Promise<Sql>): Database {
       PRAGMA secure_delete = ON;
       PRAGMA journal_mode = TRUNCATE;
       PRAGMA synchronous = FULL;
+      PRAGMA cache_size = -16000;
+      PRAGMA temp_store = MEMORY;
     `);
     await migrate(sql);
     return sql;

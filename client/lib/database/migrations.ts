@@ -34,6 +34,8 @@ export async function migrate(sql: Sql): Promise<void> {
   const [row] = await sql.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
   const version = row?.user_version ?? 0;
   if (version > MIGRATIONS.length) throw new StorageError('newerVersion');
+  // A browser's file system charges by the call, not by the byte, so large pages are far quicker.
+  if (version === 0) await sql.execAsync('PRAGMA page_size = 32768');
   for (const [offset, step] of MIGRATIONS.slice(version).entries()) {
     await inTransaction(sql, () =>
       sql.execAsync(`${step}; PRAGMA user_version = ${version + offset + 1}`),

@@ -12,15 +12,18 @@ import { Text } from '@/components/ui/Text';
 import { LatestWeightCard } from '@/components/weight/LatestWeightCard';
 import { useEntriesKeptFresh } from '@/hooks/useEntries';
 import { useActiveGoal } from '@/hooks/useGoals';
-import { useHistory } from '@/hooks/useStore';
+import { useAppSelector, useHistory } from '@/hooks/useStore';
 import { t } from '@/lib/i18n';
 
 /** The part of Home that a save changes. */
-function Overview(): ReactElement {
+function Overview(): ReactElement | null {
   const navigation = useNavigation();
   const goal = useActiveGoal();
   const latest = useHistory().at(-1);
+  const catchingUp = useAppSelector((state) => state.account.owner?.catchingUp);
   useEntriesKeptFresh();
+  // The entries appear when the download is whole, and until then are not to be called missing.
+  if (catchingUp && !latest) return null;
   return (
     <>
       {goal && <ActiveGoalCard goal={goal} />}
