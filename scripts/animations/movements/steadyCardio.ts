@@ -1,0 +1,3 @@
+import type { Movements } from '../movement';
+
+export const STEADY_CARDIO: Movements = {};
