@@ -50,6 +50,9 @@ const dark: Palette = {
 
 export const palettes = { light, dark };
 
+/** Drawn into the exercise pictures, so it is the same in light and dark. */
+export const pictureBackdrop = '#EEEEF0';
+
 /** Kept for progress fills and celebration. */
 export const gradient = { from: '#FF4D00', to: '#FF8A00' };
 

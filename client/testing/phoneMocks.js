@@ -32,3 +32,14 @@ jest.mock('expo-network', () => ({ useNetworkState: () => ({ isConnected: true }
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('expo-audio', () => ({}));
+jest.mock('expo-video', () => {
+  const player = { play: jest.fn(), pause: jest.fn() };
+  const useVideoPlayer = (source, setUp) => (setUp(Object.assign(player, { source })), player);
+  return { player, useVideoPlayer, VideoView: () => null };
+});
+
+// Only Metro can bundle a whole folder.
+jest.mock('../lib/exercisePictures', () => ({
+  clipOf: (animationAsset) => animationAsset,
+  thumbnailOf: (exerciseId) => ({ uri: exerciseId }),
+}));

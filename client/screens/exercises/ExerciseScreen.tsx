@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ExerciseAnimation } from '@/components/exercises/ExerciseAnimation';
 import { MuscleTag } from '@/components/exercises/MuscleTag';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/layout';
@@ -19,6 +20,7 @@ export function ExerciseScreen({ route, navigation }: RouteProps<'Exercise'>): R
     <Screen kind="page" title={exerciseName(exerciseId)} onClose={navigation.goBack}>
       {exercise ? (
         <>
+          <ExerciseAnimation exercise={exercise} />
           <Card>
             <Row wrap>
               {[exercise.muscleGroup, ...exercise.secondaryMuscles].map((muscleGroup) => (
