@@ -1,3 +1,4 @@
+// Draws the exercises' clips and thumbnails, or contact sheets of them. See docs/animations.md.
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
@@ -6,6 +7,7 @@ import { exerciseById } from '@shared/exercises';
 
 import { writeClip, writeContactSheet, writeThumbnail } from './animations/encode';
 import { faultsOf } from './animations/faults';
+import { isDrawn } from './animations/fingerprint';
 import { MOVEMENTS_BY_AREA } from './animations/movements';
 import { type Scene, sceneOf } from './animations/scene';
 
@@ -42,8 +44,10 @@ for (let first = 0; first < chosen.length; first += perSheet) {
     console.log(path);
   } else {
     for (const [id, scene] of scenes) {
-      writeClip(scene, `assets/exercises/${id}.mp4`);
+      const clip = `assets/exercises/${id}.mp4`;
+      if (isDrawn(scene, clip)) continue;
       writeThumbnail(scene, `assets/exercises/${id}.webp`);
+      writeClip(scene, clip);
     }
   }
 }

@@ -1,11 +1,12 @@
 import { execFileSync } from 'node:child_process';
 
 import { FRAMES_PER_SECOND } from './figure/timeline';
+import { fingerprintOf } from './fingerprint';
 import { type Frame, painterFor, type Scene } from './scene';
 
 /** Drawn larger than shown, which smooths the edges. */
-const DRAWN = 800;
-const CLIP = 480;
+const DRAWN = 648;
+const CLIP = 432;
 const THUMBNAIL = 320;
 const CELL = 250;
 const CELLS = 4;
@@ -26,9 +27,10 @@ export function writeClip(scene: Scene, path: string): void {
     `-vf scale=${CLIP}:-1:flags=area+accurate_rnd:out_color_matrix=bt709 -pix_fmt yuv420p`,
     '-colorspace bt709 -color_primaries bt709 -color_trc iec61966-2-1',
     // Main is the highest profile that every Android phone must decode.
-    '-c:v libx264 -profile:v main -level 3.1 -preset slower -tune animation -crf 31 -g 999',
+    '-c:v libx264 -profile:v main -level 3.1 -preset slower -tune animation -crf 32 -g 999',
     // The filter drops the encoder's note of its own settings.
     '-threads 1 -bsf:v filter_units=remove_types=6 -movflags +faststart -fflags +bitexact',
+    `-metadata comment=${fingerprintOf(scene)}`,
   ];
   ffmpeg(scene.frames.map(painterFor(scene, scene.frames, DRAWN)), DRAWN, options.join(' '), path);
 }

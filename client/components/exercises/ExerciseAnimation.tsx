@@ -11,7 +11,7 @@ import type { Exercise } from '@shared/exercises';
 
 import { IconButton } from '../ui/Button';
 
-const WIDEST = 300;
+const WIDEST = 400;
 
 export function ExerciseAnimation({ exercise }: { exercise: Exercise }): ReactElement {
   const styles = useStyles();
@@ -65,12 +65,14 @@ export function ExerciseAnimation({ exercise }: { exercise: Exercise }): ReactEl
 
 const useStyles = paletteStyles((palette) => ({
   stage: {
-    alignItems: 'center',
+    width: '100%',
+    maxWidth: WIDEST,
+    alignSelf: 'center',
     overflow: 'hidden',
     borderRadius: radius.card,
     backgroundColor: pictureBackdrop,
   },
-  square: { width: '100%', maxWidth: WIDEST, aspectRatio: 1 },
+  square: { aspectRatio: 1 },
   video: { position: 'absolute', width: '100%', height: '100%' },
   control: {
     position: 'absolute',

@@ -1,60 +1,64 @@
-import type { Vector } from '../vector';
 import type { Solid } from './solids';
 
-/**
- * Finds where the line `start + depth × sight` last leaves a solid, which is its nearest surface.
- * Both are in spokes. It returns the depth, or NaN for a miss, and writes the surface's normal.
- */
-type Intersect = (
-  start: Float64Array,
-  sight: Vector,
-  taper: number,
-  normal: Float64Array,
-) => number;
+/** Plain numbers, reused for every pixel: this is the renderer's inner loop. All are in spokes. */
+export interface Ray {
+  /** A point on the line of sight. */
+  x: number;
+  y: number;
+  z: number;
+  /** One centimetre towards the eye. */
+  u: number;
+  v: number;
+  w: number;
+  /** Written on a hit: the surface's normal. */
+  p: number;
+  q: number;
+  r: number;
+}
 
-const ball: Intersect = (start, [u, v, w], _taper, normal) => {
-  const [x, y, z] = [start[0] ?? 0, start[1] ?? 0, start[2] ?? 0];
+/** Gives the depth at which a ray last leaves a solid, which is its nearest surface, or NaN. */
+type Intersect = (ray: Ray, taper: number) => number;
+
+const ball: Intersect = (ray) => {
+  const { x, y, z, u, v, w } = ray;
   const a = u * u + v * v + w * w;
   const b = x * u + y * v + z * w;
   const depth = (Math.sqrt(b * b - a * (x * x + y * y + z * z - 1)) - b) / a;
-  normal[0] = x + depth * u;
-  normal[1] = y + depth * v;
-  normal[2] = z + depth * w;
+  ray.p = x + depth * u;
+  ray.q = y + depth * v;
+  ray.r = z + depth * w;
   return depth;
 };
 
-const block: Intersect = (start, sight, _taper, normal) => {
-  let entry = -Infinity;
-  let exit = Infinity;
-  for (let axis = 0; axis < 3; axis++) {
-    const step = sight[axis] || 1e-9;
-    const face = Math.sign(step);
-    const leaves = (face - (start[axis] ?? 0)) / step;
-    entry = Math.max(entry, (-face - (start[axis] ?? 0)) / step);
-    if (leaves < exit) {
-      exit = leaves;
-      normal.fill(0)[axis] = face;
-    }
-  }
-  return entry <= exit ? exit : NaN;
+const leaves = (start: number, step: number): number =>
+  ((step < 0 ? -1 : 1) - start) / (step || 1e-9);
+
+const block: Intersect = (ray) => {
+  const { x, y, z, u, v, w } = ray;
+  const depth = Math.min(leaves(x, u), leaves(y, v), leaves(z, w));
+  const onFace = (at: number): number => (Math.abs(at) > 1 - 1e-6 ? at : 0);
+  ray.p = onFace(x + depth * u);
+  ray.q = onFace(y + depth * v);
+  ray.r = onFace(z + depth * w);
+  return Math.max(Math.abs(ray.p), Math.abs(ray.q), Math.abs(ray.r)) < 1 + 1e-6 ? depth : NaN;
 };
 
-const tube: Intersect = (start, [u, v, w], taper, normal) => {
-  const [x, y, z] = [start[0] ?? 0, start[1] ?? 0, start[2] ?? 0];
-  const slope = (taper - 1) / 2;
-  const end = Math.sign(v);
-  const endDepth = (end - y) / v;
-  if ((x + endDepth * u) ** 2 + (z + endDepth * w) ** 2 <= (end > 0 ? taper * taper : 1)) {
-    normal.fill(0)[1] = end;
+const tube: Intersect = (ray, taper) => {
+  const { x, y, z, u, v, w } = ray;
+  const endDepth = leaves(y, v);
+  if ((x + endDepth * u) ** 2 + (z + endDepth * w) ** 2 <= (v < 0 ? 1 : taper * taper)) {
+    ray.p = ray.r = 0;
+    ray.q = v;
     return endDepth;
   }
+  const slope = (taper - 1) / 2;
   const radius = 1 + slope * (y + 1);
   const a = u * u + w * w - (slope * v) ** 2;
   const b = x * u + z * w - radius * slope * v;
   const depth = (Math.sqrt(b * b - a * (x * x + z * z - radius * radius)) - b) / a;
-  normal[0] = x + depth * u;
-  normal[1] = -slope * (radius + slope * depth * v);
-  normal[2] = z + depth * w;
+  ray.p = x + depth * u;
+  ray.q = -slope * (radius + slope * depth * v);
+  ray.r = z + depth * w;
   return Math.abs(y + depth * v) <= 1 ? depth : NaN;
 };
 

@@ -1,6 +1,6 @@
 import { dot, unit, type Vector } from '../vector';
 import type { Camera } from './camera';
-import { INTERSECT } from './intersect';
+import { INTERSECT, type Ray } from './intersect';
 import { extent, gauges, PAINT, type Solid } from './solids';
 
 /** A square of RGB pixels, with the nearness of each to the eye. */
@@ -32,30 +32,33 @@ function paintSolid({ size, pixels, depths }: Picture, camera: Camera, solid: So
   const inSpokes = (step: Vector): Vector => [dot(a, step), dot(b, step), dot(c, step)];
   const [acrossA, acrossB, acrossC] = inSpokes(axes.forward);
   const [upA, upB, upC] = inSpokes(axes.up);
-  const sight = inSpokes(axes.right);
+  const [u, v, w] = inSpokes(axes.right);
+  const nearest = middleDepth + extent(solid, axes.right);
   const [red, green, blue] = PAINT[solid.paint];
   const onFloor = solid.paint === 'floor' || solid.paint === 'shadow';
   const intersect = INTERSECT[solid.shape];
-  const [start, normal] = [new Float64Array(3), new Float64Array(3)];
+  const ray: Ray = { x: NaN, y: NaN, z: NaN, u, v, w, p: NaN, q: NaN, r: NaN };
 
   const [lastX, lastY] = [Math.min(size - 1, middleX + halfX), Math.min(size - 1, middleY + halfY)];
   for (let row = Math.max(0, Math.floor(middleY - halfY)); row <= lastY; row++) {
     for (let column = Math.max(0, Math.floor(middleX - halfX)); column <= lastX; column++) {
+      const at = row * size + column;
+      const drawn = depths[at] ?? FAR;
+      if (drawn > nearest) continue;
       const x = (column - middleX) / scale;
       const y = (middleY - row) / scale;
-      start[0] = x * acrossA + y * upA;
-      start[1] = x * acrossB + y * upB;
-      start[2] = x * acrossC + y * upC;
-      const depth = middleDepth + intersect(start, sight, solid.taper, normal);
-      const at = row * size + column;
-      if (!(depth > (depths[at] ?? FAR))) continue;
+      ray.x = x * acrossA + y * upA;
+      ray.y = x * acrossB + y * upB;
+      ray.z = x * acrossC + y * upC;
+      const depth = middleDepth + intersect(ray, solid.taper);
+      if (!(depth > drawn)) continue;
       let light = 1;
       if (!onFloor) {
         depths[at] = depth;
-        const [p, q, r] = [normal[0] ?? 0, normal[1] ?? 0, normal[2] ?? 0];
+        const { p, q, r } = ray;
         const nx = p * acrossA + q * acrossB + r * acrossC;
         const ny = p * upA + q * upB + r * upC;
-        const nz = p * sight[0] + q * sight[1] + r * sight[2];
+        const nz = p * u + q * v + r * w;
         const facing = nx * LIGHT_X + ny * LIGHT_Y + nz * LIGHT_Z;
         light = 0.8 + (0.28 * facing) / Math.sqrt(nx * nx + ny * ny + nz * nz);
       }
