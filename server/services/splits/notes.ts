@@ -46,6 +46,7 @@ const LOADED_BY: Record<Joint, string> = {
 };
 
 const FLAG_NAMES: Partial<Record<HealthFlag, string>> = {
+  'unknown complaint': 'a health problem that the app does not know',
   fainting: 'fainting or dizziness',
   'serious condition': 'a serious health condition',
   'other condition': 'a health condition',

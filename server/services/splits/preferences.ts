@@ -11,6 +11,7 @@ export const RED_FLAGS = [
   'pregnancy',
   'recent surgery',
   'serious condition',
+  'unknown complaint',
 ] as const;
 export const HEALTH_FLAGS = [...RED_FLAGS, 'other condition'] as const;
 export type HealthFlag = (typeof HEALTH_FLAGS)[number];

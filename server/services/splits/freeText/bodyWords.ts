@@ -141,15 +141,15 @@ export const CONDITION_WORDS: Record<string, Effect> = {
   'thin floor, neighbour, neighbor, quiet, low impact, apartment': { movements: ['jumping'] },
   'low ceiling': { movements: ['overhead', 'jumping'] },
   angina: { healthFlags: ['chest pain'] },
-  'heart, heartbeat, irregular pulse, heart attack, heart failure, heart disease, heart condition, cardiac, cardiologist, coronary, cardiomyopathy, arrhythmia, afib, atrial fibrillation, tachycardia, palpitation, murmur, pacemaker, stent, bypass, aneurysm':
+  'heart, ticker, heartbeat, irregular pulse, heart attack, heart failure, heart disease, heart condition, cardiac, cardiologist, coronary, cardiomyopathy, arrhythmia, afib, atrial fibrillation, tachycardia, palpitation, murmur, pacemaker, stent, bypass, aneurysm':
     { healthFlags: ['heart trouble'] },
-  'faint, fainted, fainting, pass out, passed out, passing out, black out, blacked out, blackout, dizzy, dizziness, lightheaded, light headed, vertigo, room spins, head spins, woozy, keel over, syncope, collapsed':
+  'faint, fainted, fainting, pass out, passed out, passing out, black out, blacked out, blackout, dizzy, dizziness, lightheaded, light headed, vertigo, room spins, head spins, woozy, keel over, syncope, collapsed, pots syndrome':
     { healthFlags: ['fainting'] },
   'pregnant, pregnancy, expecting, weeks along, months along, weeks gone, months gone, baby due, due date, trimester, prenatal, postpartum, postnatal, gave birth, had a baby, embarazada, schwanger':
     { healthFlags: ['pregnancy'] },
-  'stroke, seizure, epilepsy, epileptic, concussion, blood clot, dvt, embolism, short of breath, shortness of breath, breathless, cant breathe, copd, chemo, chemotherapy, cancer, dialysis':
+  'stroke, seizure, epilepsy, epileptic, concussion, blood clot, dvt, embolism, short of breath, shortness of breath, breathless, out of breath, cant breathe, copd, chemo, chemotherapy, cancer, dialysis, retina, blood thinner, warfarin':
     { healthFlags: ['serious condition'] },
-  'asthma, asthmatic, diabetes, diabetic, blood pressure, hypertension, high bp, kidney disease, fibromyalgia, chronic fatigue, long covid, multiple sclerosis, parkinson, glaucoma, anaemia, anemia, migraine, eating disorder, medication, beta blocker, hypermobility, hypermobile':
+  'asthma, asthmatic, diabetes, diabetic, blood pressure, hypertension, high bp, kidney disease, fibromyalgia, chronic fatigue, long covid, multiple sclerosis, parkinson, glaucoma, anaemia, anemia, migraine, eating disorder, medication, beta blocker, ehlers danlos, hypermobility, hypermobile':
     { healthFlags: ['other condition'] },
 };
 

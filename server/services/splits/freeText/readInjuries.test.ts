@@ -45,6 +45,20 @@ describe('readInjuries', () => {
     });
   });
 
+  it.each([
+    ['diagnosed with myocarditis', true],
+    ['my spleen is swollen', true],
+    ['I take tablets for my thyroid', true],
+    ['bad knee. Also Marfan syndrome', true],
+    ['bad knee, hurts in winter', false],
+    ['no medical conditions', false],
+    ['I work night shifts', false],
+    ['training for a marathon', false],
+  ])('takes “%s” for a complaint that it cannot name: %s', (text, isComplaint) => {
+    const { healthFlags } = readInjuries(text).preferences;
+    expect(healthFlags.includes('unknown complaint')).toBe(isComplaint);
+  });
+
   it('says when it guessed a spelling', () => {
     expect(readInjuries('bad sholder').remarks).toEqual(['Guessed the spelling of “sholder”']);
   });

@@ -27,6 +27,17 @@ function effectsOf(token: SubjectToken, { stance, tokens }: Clause): Effect[] | 
   return kind === 'area' ? [avoided] : null;
 }
 
+/** How people word an illness or its treatment, whatever it is called. */
+const MEDICAL_WORDING =
+  /\b(diagnos\w+|suffer\w*|disease|disorder|syndrome|condition|symptoms?|infection|hospital\w*|prescri\w+|tablets?|pills?|meds|treatment|\w{3,}(itis|osis|emia|pathy|ectomy|otomy|plasty|ologist))\b/i;
+
+/** Something is wrong, and nothing says what. No exercise can be called safe for it. */
+function isUnknownComplaint({ tokens, text, isAfterthought }: Clause): boolean {
+  if (isAfterthought || !has(tokens, 'unknown')) return false;
+  const isDenied = /^(no|none|nothing)\b/i.test(text);
+  return !isDenied && (has(tokens, 'hurt') || MEDICAL_WORDING.test(text));
+}
+
 function recordClause(reading: Reading, clause: Clause): void {
   const { tokens, text, stance } = clause;
   if (!namesSubject(clause)) {
@@ -42,6 +53,10 @@ function recordClause(reading: Reading, clause: Clause): void {
       (!clause.isAfterthought && tokens.some(({ kind }) => kind !== 'filler'))
     )
       reading.notUnderstood.push(text);
+    if (isUnknownComplaint(clause)) {
+      const healthFlags = ['unknown complaint'];
+      reading.preferences = mergePreferences(reading.preferences, { healthFlags });
+    }
     return;
   }
   for (const token of tokens) {
