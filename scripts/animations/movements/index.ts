@@ -1,12 +1,15 @@
 import type { Movements } from '../movement';
 import { CURLS } from './curls';
+import { FLYS } from './flys';
 import { GLUTES } from './glutes';
+import { HANDSTANDS } from './handstands';
 import { HINGES } from './hinges';
 import { INTERVALS } from './intervals';
 import { LEG_STRETCHES } from './legStretches';
 import { LEG_WORK } from './legWork';
 import { LOWER_BACK } from './lowerBack';
 import { LUNGES } from './lunges';
+import { OVERHEAD_PRESSES } from './overheadPresses';
 import { PLANKS } from './planks';
 import { PRESSES } from './presses';
 import { PULL_UPS } from './pullUps';
@@ -24,7 +27,10 @@ import { UPPER_STRETCHES } from './upperStretches';
 
 export const MOVEMENTS_BY_AREA: Record<string, Movements> = {
   presses: PRESSES,
+  flys: FLYS,
   pushUps: PUSH_UPS,
+  overheadPresses: OVERHEAD_PRESSES,
+  handstands: HANDSTANDS,
   rows: ROWS,
   pullUps: PULL_UPS,
   upperBack: UPPER_BACK,

@@ -1,3 +1,142 @@
+import { aim, carry, type Limb, type Pose, reach, swing } from '../figure/pose';
+import { skeletonOf } from '../figure/skeleton';
+import { chair, SEAT_HEIGHT, wall } from '../kit/furniture';
+import { anchorPost, band, cable, handleBar, straps } from '../kit/lines';
+import { ropeCable } from '../kit/pressLines';
+import { pressMachine, tricepsMachine } from '../kit/pressMachines';
+import {
+  BENCH,
+  leaning,
+  ON_BENCH,
+  palmOnWall,
+  reclined,
+  SIDE_LYING_KNEES_BENT,
+  SPLIT_STANCE,
+  withArms,
+  withRightArm,
+} from '../kit/pressStances';
+import { KNEES_UP, palm, plank, planted, STANDING } from '../kit/stances';
+import { barbell, betweenHands, dumbbells, uprightDumbbell } from '../kit/weights';
 import type { Movements } from '../movement';
+import type { Vector } from '../vector';
 
-export const TRICEPS: Movements = {};
+const FROM_BEHIND = [-12, 8] as const;
+const ELBOWS_BACK: Vector = [-1, 0, 0.15];
+
+const OVER_THE_HANDLE: Pose = { at: [-6, 91.5], lean: 12, legs: planted(0, 13) };
+const BAND_ANCHOR: Vector = [52, 192, 0];
+const DIAMOND: Limb = { ...palm(120, 7, 0, [-1, 0.3, 0.4]), fingers: [1, 0, -0.5] };
+
+const BRACED_ON_KNEE: Pose = {
+  at: [-10, 83],
+  lean: 72,
+  nod: -10,
+  leftLeg: planted(24, 13),
+  rightLeg: planted(-42, 13, { heel: 15 }),
+  leftArm: reach([15, 59, 13], [-0.5, 0, 1]),
+};
+
+const ELBOWS_ON_PAD: Pose = { ...reclined(-6), arms: aim(62, 165) };
+
+const OFF_THE_SEAT: Pose = {
+  at: [16, 58],
+  lean: -7,
+  legs: planted(64, 12),
+  arms: palm(-7, 19, SEAT_HEIGHT, ELBOWS_BACK),
+};
+
+const PUSHING_FROM_SIDE: Pose = {
+  ...SIDE_LYING_KNEES_BENT,
+  rightArm: carry([14, -24, -9], [1, -0.4, 0.1]),
+  leftArm: { ...palm(26, -42, 0, [0.3, 0.4, 1]), fingers: [0, 0, -1] },
+};
+
+export const TRICEPS: Movements = {
+  'close-grip-bench-press': {
+    poses: withArms(
+      ON_BENCH,
+      carry([61.7, -3, 19], [-0.3, -1, 0.3]),
+      carry([14, -21, 19], [-1, -0.6, 0.4]),
+    ),
+    props: [BENCH, barbell()],
+    view: [48, 22],
+    still: 0,
+  },
+  'diamond-push-up': { poses: [plank(71, DIAMOND), plank(86, DIAMOND)], view: [48, 16], still: 0 },
+  'cable-triceps-pushdown': {
+    poses: withArms(OVER_THE_HANDLE, aim([0, 4], [118, -10]), aim([8, 2], [14, -10])),
+    props: [cable([44, 195, 0], [betweenHands], [68, 0]), handleBar()],
+    view: FROM_BEHIND,
+    still: 0,
+  },
+  'overhead-cable-triceps-extension': {
+    poses: withArms(
+      { ...SPLIT_STANCE, lean: 30 },
+      swing([158, 2], [272, -20]),
+      swing([158, -2], [162, -8]),
+    ),
+    props: ropeCable([-66, 178, 0]),
+    view: [22, 8],
+    still: 0,
+  },
+  'skull-crusher': {
+    poses: withArms(ON_BENCH, swing([100, 0], [102, -2]), swing([110, 0], [208, -2])),
+    props: [BENCH, barbell(10, betweenHands, 62)],
+    view: [34, 16],
+  },
+  'dumbbell-floor-triceps-extension': {
+    poses: withArms(KNEES_UP, swing(95, 97), swing([104, 2], 220)),
+    props: [dumbbells('hammer')],
+    view: [20, 20],
+  },
+  'overhead-dumbbell-triceps-extension': {
+    poses: withArms(STANDING, swing([174, -8], [180, -20]), swing([170, -3], [292, -25])),
+    props: [uprightDumbbell()],
+    view: [26, 8],
+  },
+  'dumbbell-triceps-kickback': {
+    poses: withRightArm(BRACED_ON_KNEE, aim([-102, 6], [-12, 2]), aim([-102, 6], [-100, 6])),
+    props: [dumbbells('hammer', ['right'])],
+    view: [-12, 16],
+  },
+  'machine-triceps-extension': {
+    poses: [ELBOWS_ON_PAD, { ...ELBOWS_ON_PAD, arms: aim(62, 68) }],
+    props: [tricepsMachine(skeletonOf(ELBOWS_ON_PAD).rightElbow)],
+    view: [-12, 8],
+    still: 0,
+  },
+  'seated-dip-machine': {
+    poses: withArms(reclined(-4), reach([8, 69, 28], ELBOWS_BACK), reach([8, 43, 28], ELBOWS_BACK)),
+    props: [pressMachine(0, [-52, 56, 38], -64)],
+    view: [-10, 10],
+    still: 0,
+  },
+  'band-triceps-pushdown': {
+    poses: withArms({ ...OVER_THE_HANDLE, lean: 7 }, aim([2, 4], [112, -16]), aim([6, 4], [10, 2])),
+    props: [anchorPost(BAND_ANCHOR), band('leftHand', BAND_ANCHOR, 'rightHand')],
+    view: FROM_BEHIND,
+  },
+  'suspension-triceps-extension': {
+    poses: [plank(28, swing(113, 116)), plank(45, swing([120, 2], [238, -2]))],
+    props: [straps([20, 228, 0])],
+    view: [18, 8],
+  },
+  'chair-dip': {
+    poses: [OFF_THE_SEAT, { ...OFF_THE_SEAT, at: [15, 38], lean: -2 }],
+    props: [chair(-21)],
+    view: [-12, 10],
+  },
+  'wall-triceps-extension': {
+    poses: [9.5, 22.7].map((lean) => leaning(lean, palmOnWall(85, 156, 17, [0.3, -1, 0]))),
+    props: [wall(85)],
+    view: [-16, 6],
+  },
+  'sphinx-push-up': {
+    poses: [83.7, 77.5].map((lean) => plank(lean, palm(175, 18, 0, [-0.6, -1, 0]))),
+    view: [-14, 10],
+  },
+  'side-lying-triceps-press': {
+    poses: [PUSHING_FROM_SIDE, { ...PUSHING_FROM_SIDE, sideBend: -40, headTilt: 0 }],
+    view: [104, 16],
+  },
+};
