@@ -1,6 +1,8 @@
 import type { Movements } from '../movement';
+import { BODYWEIGHT_ROWS } from './bodyweightRows';
 import { CURLS } from './curls';
 import { GLUTES } from './glutes';
+import { GRIP } from './grip';
 import { HINGES } from './hinges';
 import { INTERVALS } from './intervals';
 import { LEG_STRETCHES } from './legStretches';
@@ -9,6 +11,7 @@ import { LOWER_BACK } from './lowerBack';
 import { LUNGES } from './lunges';
 import { PLANKS } from './planks';
 import { PRESSES } from './presses';
+import { PULLDOWNS } from './pulldowns';
 import { PULL_UPS } from './pullUps';
 import { PUSH_UPS } from './pushUps';
 import { ROWS } from './rows';
@@ -26,10 +29,13 @@ export const MOVEMENTS_BY_AREA: Record<string, Movements> = {
   presses: PRESSES,
   pushUps: PUSH_UPS,
   rows: ROWS,
+  bodyweightRows: BODYWEIGHT_ROWS,
   pullUps: PULL_UPS,
+  pulldowns: PULLDOWNS,
   upperBack: UPPER_BACK,
   shoulders: SHOULDERS,
   curls: CURLS,
+  grip: GRIP,
   triceps: TRICEPS,
   squats: SQUATS,
   lunges: LUNGES,
