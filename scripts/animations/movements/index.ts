@@ -1,7 +1,9 @@
 import type { Movements } from '../movement';
+import { BODYWEIGHT_ROWS } from './bodyweightRows';
 import { CURLS } from './curls';
 import { FLYS } from './flys';
 import { GLUTES } from './glutes';
+import { GRIP } from './grip';
 import { HANDSTANDS } from './handstands';
 import { HINGES } from './hinges';
 import { INTERVALS } from './intervals';
@@ -12,6 +14,7 @@ import { LUNGES } from './lunges';
 import { OVERHEAD_PRESSES } from './overheadPresses';
 import { PLANKS } from './planks';
 import { PRESSES } from './presses';
+import { PULLDOWNS } from './pulldowns';
 import { PULL_UPS } from './pullUps';
 import { PUSH_UPS } from './pushUps';
 import { ROWS } from './rows';
@@ -26,29 +29,32 @@ import { UPPER_BACK } from './upperBack';
 import { UPPER_STRETCHES } from './upperStretches';
 
 export const MOVEMENTS_BY_AREA: Record<string, Movements> = {
-  presses: PRESSES,
-  flys: FLYS,
-  pushUps: PUSH_UPS,
-  overheadPresses: OVERHEAD_PRESSES,
-  handstands: HANDSTANDS,
-  rows: ROWS,
-  pullUps: PULL_UPS,
-  upperBack: UPPER_BACK,
-  shoulders: SHOULDERS,
+  bodyweightRows: BODYWEIGHT_ROWS,
   curls: CURLS,
-  triceps: TRICEPS,
-  squats: SQUATS,
-  lunges: LUNGES,
-  legWork: LEG_WORK,
-  hinges: HINGES,
+  flys: FLYS,
   glutes: GLUTES,
-  planks: PLANKS,
-  trunkFlexion: TRUNK_FLEXION,
-  sideCore: SIDE_CORE,
-  lowerBack: LOWER_BACK,
-  steadyCardio: STEADY_CARDIO,
+  grip: GRIP,
+  handstands: HANDSTANDS,
+  hinges: HINGES,
   intervals: INTERVALS,
   legStretches: LEG_STRETCHES,
+  legWork: LEG_WORK,
+  lowerBack: LOWER_BACK,
+  lunges: LUNGES,
+  overheadPresses: OVERHEAD_PRESSES,
+  planks: PLANKS,
+  presses: PRESSES,
+  pulldowns: PULLDOWNS,
+  pullUps: PULL_UPS,
+  pushUps: PUSH_UPS,
+  rows: ROWS,
+  shoulders: SHOULDERS,
+  sideCore: SIDE_CORE,
   spineStretches: SPINE_STRETCHES,
+  squats: SQUATS,
+  steadyCardio: STEADY_CARDIO,
+  triceps: TRICEPS,
+  trunkFlexion: TRUNK_FLEXION,
+  upperBack: UPPER_BACK,
   upperStretches: UPPER_STRETCHES,
 };
