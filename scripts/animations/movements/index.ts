@@ -4,7 +4,13 @@ import { GLUTES } from './glutes';
 import { HINGES } from './hinges';
 import { INTERVALS } from './intervals';
 import { LEG_STRETCHES } from './legStretches';
-import { LEG_WORK } from './legWork';
+import { MACHINE_SQUATS } from './machineSquats';
+import { SQUAT_JUMPS } from './squatJumps';
+import { KNEE_EXTENSIONS } from './kneeExtensions';
+import { LEG_CURLS } from './legCurls';
+import { HAMSTRING_BRIDGES } from './hamstringBridges';
+import { INNER_THIGHS } from './innerThighs';
+import { CALF_RAISES } from './calfRaises';
 import { LOWER_BACK } from './lowerBack';
 import { LUNGES } from './lunges';
 import { PLANKS } from './planks';
@@ -33,7 +39,13 @@ export const MOVEMENTS_BY_AREA: Record<string, Movements> = {
   triceps: TRICEPS,
   squats: SQUATS,
   lunges: LUNGES,
-  legWork: LEG_WORK,
+  machineSquats: MACHINE_SQUATS,
+  squatJumps: SQUAT_JUMPS,
+  kneeExtensions: KNEE_EXTENSIONS,
+  legCurls: LEG_CURLS,
+  hamstringBridges: HAMSTRING_BRIDGES,
+  innerThighs: INNER_THIGHS,
+  calfRaises: CALF_RAISES,
   hinges: HINGES,
   glutes: GLUTES,
   planks: PLANKS,

@@ -1,3 +1,0 @@
-import type { Movements } from '../movement';
-
-export const LEG_WORK: Movements = {};
