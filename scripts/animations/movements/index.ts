@@ -1,16 +1,21 @@
 import type { Movements } from '../movement';
 import { BODYWEIGHT_ROWS } from './bodyweightRows';
+import { CALF_RAISES } from './calfRaises';
 import { CURLS } from './curls';
 import { FLYS } from './flys';
 import { GLUTES } from './glutes';
 import { GRIP } from './grip';
+import { HAMSTRING_BRIDGES } from './hamstringBridges';
 import { HANDSTANDS } from './handstands';
 import { HINGES } from './hinges';
+import { INNER_THIGHS } from './innerThighs';
 import { INTERVALS } from './intervals';
+import { KNEE_EXTENSIONS } from './kneeExtensions';
+import { LEG_CURLS } from './legCurls';
 import { LEG_STRETCHES } from './legStretches';
-import { LEG_WORK } from './legWork';
 import { LOWER_BACK } from './lowerBack';
 import { LUNGES } from './lunges';
+import { MACHINE_SQUATS } from './machineSquats';
 import { OVERHEAD_PRESSES } from './overheadPresses';
 import { PLANKS } from './planks';
 import { PRESSES } from './presses';
@@ -21,6 +26,7 @@ import { ROWS } from './rows';
 import { SHOULDERS } from './shoulders';
 import { SIDE_CORE } from './sideCore';
 import { SPINE_STRETCHES } from './spineStretches';
+import { SQUAT_JUMPS } from './squatJumps';
 import { SQUATS } from './squats';
 import { STEADY_CARDIO } from './steadyCardio';
 import { TRICEPS } from './triceps';
@@ -30,17 +36,22 @@ import { UPPER_STRETCHES } from './upperStretches';
 
 export const MOVEMENTS_BY_AREA: Record<string, Movements> = {
   bodyweightRows: BODYWEIGHT_ROWS,
+  calfRaises: CALF_RAISES,
   curls: CURLS,
   flys: FLYS,
   glutes: GLUTES,
   grip: GRIP,
+  hamstringBridges: HAMSTRING_BRIDGES,
   handstands: HANDSTANDS,
   hinges: HINGES,
+  innerThighs: INNER_THIGHS,
   intervals: INTERVALS,
+  kneeExtensions: KNEE_EXTENSIONS,
+  legCurls: LEG_CURLS,
   legStretches: LEG_STRETCHES,
-  legWork: LEG_WORK,
   lowerBack: LOWER_BACK,
   lunges: LUNGES,
+  machineSquats: MACHINE_SQUATS,
   overheadPresses: OVERHEAD_PRESSES,
   planks: PLANKS,
   presses: PRESSES,
@@ -51,6 +62,7 @@ export const MOVEMENTS_BY_AREA: Record<string, Movements> = {
   shoulders: SHOULDERS,
   sideCore: SIDE_CORE,
   spineStretches: SPINE_STRETCHES,
+  squatJumps: SQUAT_JUMPS,
   squats: SQUATS,
   steadyCardio: STEADY_CARDIO,
   triceps: TRICEPS,
