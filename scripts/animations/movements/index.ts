@@ -2,11 +2,14 @@ import type { Movements } from '../movement';
 import { CURLS } from './curls';
 import { GLUTES } from './glutes';
 import { HINGES } from './hinges';
+import { HIP_DRIVES } from './hipDrives';
 import { INTERVALS } from './intervals';
+import { LEG_RAISES } from './legRaises';
 import { LEG_STRETCHES } from './legStretches';
 import { LEG_WORK } from './legWork';
 import { LOWER_BACK } from './lowerBack';
 import { LUNGES } from './lunges';
+import { OUTER_HIPS } from './outerHips';
 import { PLANKS } from './planks';
 import { PRESSES } from './presses';
 import { PULL_UPS } from './pullUps';
@@ -16,6 +19,7 @@ import { SHOULDERS } from './shoulders';
 import { SIDE_CORE } from './sideCore';
 import { SPINE_STRETCHES } from './spineStretches';
 import { SQUATS } from './squats';
+import { STANDING_CORE } from './standingCore';
 import { STEADY_CARDIO } from './steadyCardio';
 import { TRICEPS } from './triceps';
 import { TRUNK_FLEXION } from './trunkFlexion';
@@ -35,10 +39,14 @@ export const MOVEMENTS_BY_AREA: Record<string, Movements> = {
   lunges: LUNGES,
   legWork: LEG_WORK,
   hinges: HINGES,
+  hipDrives: HIP_DRIVES,
   glutes: GLUTES,
+  outerHips: OUTER_HIPS,
   planks: PLANKS,
   trunkFlexion: TRUNK_FLEXION,
+  legRaises: LEG_RAISES,
   sideCore: SIDE_CORE,
+  standingCore: STANDING_CORE,
   lowerBack: LOWER_BACK,
   steadyCardio: STEADY_CARDIO,
   intervals: INTERVALS,

@@ -1,0 +1,97 @@
+import { aim, type Limb, type Pose, reach, swing } from '../figure/pose';
+import { thereAndBack, via } from '../kit/coreStances';
+import { chair } from '../kit/furniture';
+import { ABDUCTION_MACHINE, ANKLE_STRAP, loopBand } from '../kit/hipAndCoreMachines';
+import { cable } from '../kit/lines';
+import {
+  ALL_FOURS,
+  HANDS_AT_CHEST,
+  HANDS_ON_HIPS,
+  planted,
+  SIDE_LYING,
+  STANDING,
+} from '../kit/stances';
+import type { Movements } from '../movement';
+
+const CLAM: Pose = {
+  ...SIDE_LYING,
+  rightLeg: reach([-6, 5, -58], [1, 0, 0]),
+  leftLeg: reach([-6, 13, 58], [1, -0.05, 0]),
+};
+
+const AT_CHAIR: Pose = { ...STANDING, lean: 4, arms: reach([31, 91, 14]) };
+
+const BESIDE_STACK: Pose = {
+  ...STANDING,
+  leftArm: reach([12, 122, 59], [0, -1, 0]),
+  rightArm: HANDS_ON_HIPS,
+};
+
+function sidestep(hips: number, leftLeg: Limb, rightLeg: Limb): Pose {
+  return { at: [-15, 83, hips], lean: 25, nod: -12, arms: HANDS_AT_CHEST, leftLeg, rightLeg };
+}
+
+function inMachine(apart: number): Pose {
+  const legs: Limb = { ...aim([94, apart], [4, 0]), foot: [0, apart] };
+  return { at: [0, 54], lean: -12, arms: reach([6, 54, 27]), legs };
+}
+
+const TALL: Pose = { ...STANDING, arms: HANDS_AT_CHEST };
+
+export const OUTER_HIPS: Movements = {
+  'side-lying-leg-raise': {
+    poses: [SIDE_LYING, { ...SIDE_LYING, leftLeg: swing([0, 48]) }],
+    view: [-78, 20],
+  },
+  clamshell: {
+    poses: [CLAM, { ...CLAM, leftLeg: reach([-6, 13, 58], [0.55, 1, 0]) }],
+    view: [-146, 18],
+  },
+  'fire-hydrant': {
+    poses: [ALL_FOURS, { ...ALL_FOURS, rightLeg: { ...aim([0, 80], [-90, 4]), point: 50 } }],
+    view: [-68, 14],
+  },
+  'standing-side-leg-raise': {
+    poses: [1, 36].map((out) => ({ ...AT_CHAIR, rightLeg: aim([0, out]) })),
+    props: [chair(50)],
+    view: [-66, 10],
+  },
+  'lateral-band-walk': {
+    poses: thereAndBack(
+      0.28,
+      sidestep(0, planted(0, 15), planted(0, 15)),
+      via(sidestep(5, planted(0, 15), planted(0, 31, { on: 7 }))),
+      sidestep(16, planted(0, 15), planted(0, 47)),
+      via(sidestep(27, planted(0, -1, { on: 7 }), planted(0, 47))),
+      sidestep(32, planted(0, -17), planted(0, 47)),
+    ),
+    props: [loopBand(14)],
+    view: [-62, 10],
+    still: 2,
+  },
+  'hip-abduction-machine': {
+    poses: [inMachine(1), inMachine(40)],
+    props: [ABDUCTION_MACHINE],
+    view: [48, 22],
+  },
+  'cable-hip-abduction': {
+    poses: [0, 36].map((out) => ({ ...BESIDE_STACK, rightLeg: aim([9, out]) })),
+    props: [cable([14, 12, -50], ['rightAnkle'], [12, -78]), ANKLE_STRAP],
+    view: [-68, 10],
+  },
+  'curtsy-lunge': {
+    poses: thereAndBack(
+      0.6,
+      TALL,
+      via({ ...TALL, at: [-9, 86, -6], lean: 10, rightLeg: planted(-38, 0, { heel: 35, on: 7 }) }),
+      {
+        ...TALL,
+        at: [-24, 58, -10],
+        lean: 18,
+        rightLeg: planted(-72, -40, { heel: 62, turn: 15, knee: [1, -0.8, -0.1] }),
+      },
+    ),
+    view: [-58, 16],
+    still: 2,
+  },
+};
