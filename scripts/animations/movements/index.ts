@@ -8,14 +8,17 @@ import { GRIP } from './grip';
 import { HAMSTRING_BRIDGES } from './hamstringBridges';
 import { HANDSTANDS } from './handstands';
 import { HINGES } from './hinges';
+import { HIP_DRIVES } from './hipDrives';
 import { INNER_THIGHS } from './innerThighs';
 import { INTERVALS } from './intervals';
 import { KNEE_EXTENSIONS } from './kneeExtensions';
 import { LEG_CURLS } from './legCurls';
+import { LEG_RAISES } from './legRaises';
 import { LEG_STRETCHES } from './legStretches';
 import { LOWER_BACK } from './lowerBack';
 import { LUNGES } from './lunges';
 import { MACHINE_SQUATS } from './machineSquats';
+import { OUTER_HIPS } from './outerHips';
 import { OVERHEAD_PRESSES } from './overheadPresses';
 import { PLANKS } from './planks';
 import { PRESSES } from './presses';
@@ -28,6 +31,7 @@ import { SIDE_CORE } from './sideCore';
 import { SPINE_STRETCHES } from './spineStretches';
 import { SQUAT_JUMPS } from './squatJumps';
 import { SQUATS } from './squats';
+import { STANDING_CORE } from './standingCore';
 import { STEADY_CARDIO } from './steadyCardio';
 import { TRICEPS } from './triceps';
 import { TRUNK_FLEXION } from './trunkFlexion';
@@ -44,14 +48,17 @@ export const MOVEMENTS_BY_AREA: Record<string, Movements> = {
   hamstringBridges: HAMSTRING_BRIDGES,
   handstands: HANDSTANDS,
   hinges: HINGES,
+  hipDrives: HIP_DRIVES,
   innerThighs: INNER_THIGHS,
   intervals: INTERVALS,
   kneeExtensions: KNEE_EXTENSIONS,
   legCurls: LEG_CURLS,
+  legRaises: LEG_RAISES,
   legStretches: LEG_STRETCHES,
   lowerBack: LOWER_BACK,
   lunges: LUNGES,
   machineSquats: MACHINE_SQUATS,
+  outerHips: OUTER_HIPS,
   overheadPresses: OVERHEAD_PRESSES,
   planks: PLANKS,
   presses: PRESSES,
@@ -64,6 +71,7 @@ export const MOVEMENTS_BY_AREA: Record<string, Movements> = {
   spineStretches: SPINE_STRETCHES,
   squatJumps: SQUAT_JUMPS,
   squats: SQUATS,
+  standingCore: STANDING_CORE,
   steadyCardio: STEADY_CARDIO,
   triceps: TRICEPS,
   trunkFlexion: TRUNK_FLEXION,
