@@ -3,7 +3,7 @@ import type { Equipment } from '@shared/exercises';
 import type { View } from './drawing/camera';
 import type { Solid } from './drawing/solids';
 import type { Muscle } from './figure/body';
-import type { Pose } from './figure/pose';
+import type { Pose, Side } from './figure/pose';
 import type { Skeleton } from './figure/skeleton';
 
 /** Equipment or furniture. */
@@ -25,6 +25,8 @@ export interface Movement {
   still?: number;
   /** Names the muscles in full amber, where the catalogue's group is too broad. */
   working?: readonly Muscle[];
+  /** The only side whose muscles are amber, when the other is idle. */
+  side?: Side;
 }
 
 /** By exercise id. */

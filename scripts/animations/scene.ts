@@ -3,7 +3,7 @@ import type { Exercise } from '@shared/exercises';
 import { cameraOn, range, type View } from './drawing/camera';
 import { blankPicture, outline, painted } from './drawing/picture';
 import { block, type Solid } from './drawing/solids';
-import { bodySolids, type Muscle, type MusclePaint } from './figure/body';
+import { bodySolids, type MusclePaint } from './figure/body';
 import { type Skeleton, skeletonOf } from './figure/skeleton';
 import { framesOf } from './figure/timeline';
 import type { Movement } from './movement';
@@ -32,12 +32,13 @@ function musclePaint(exercise: Exercise, movement: Movement): MusclePaint {
   const working: readonly string[] =
     movement.working ?? (namesNoMuscle ? secondaryMuscles : [muscleGroup]);
   const helping: readonly string[] = secondaryMuscles;
-  return (muscle: Muscle) => {
+  return (muscle, side) => {
+    if (side && movement.side && side !== movement.side) return undefined;
     // Seen from the side, the obliques are all that shows of the core.
     const among = (list: readonly string[]): boolean =>
       list.includes(muscle) || (muscle === 'obliques' && list.includes('core'));
     if (among(working)) return 'working';
-    return among(helping) ? 'helping' : 'body';
+    return among(helping) ? 'helping' : undefined;
   };
 }
 

@@ -25,7 +25,8 @@ export type Muscle =
   | 'hip_flexors'
   | 'shins';
 
-export type MusclePaint = (muscle: Muscle) => Paint;
+/** A muscle that is at rest has no paint of its own. */
+export type MusclePaint = (muscle: Muscle, side?: Side) => Paint | undefined;
 
 function bone(from: Vector, to: Vector, radius: number, endRadius: number): Solid[] {
   return [
@@ -45,14 +46,20 @@ function girth(from: Vector, to: Vector, axes: Axes, depth: number, width: numbe
   return { shape: 'tube', centre: between(from, to), spokes, taper: 1, paint: 'body' };
 }
 
-function lump(from: Vector, axes: Axes, offset: Vector, radii: Vector, paint: Paint): Solid {
+function lump(
+  from: Vector,
+  axes: Axes,
+  offset: Vector,
+  radii: Vector,
+  paint: Paint = 'body',
+): Solid {
   return ball(add(from, within(axes, offset)), radii, paint, axes);
 }
 
 function trunk(figure: Skeleton, paint: MusclePaint): Solid[] {
   const { hips, waist, ribs, shoulders, head, pelvis, belly, chest, face, breath } = figure;
   return [
-    lump(hips, pelvis, [0, 3, 0], [10, 12, 15.5], 'body'),
+    lump(hips, pelvis, [0, 3, 0], [10, 12, 15.5], 'clothes'),
     girth(along(hips, pelvis.up, 3), waist, pelvis, 9, 13),
     ball(waist, [9, 9, 13], 'body', belly),
     girth(waist, ribs, belly, 9, 13),
@@ -61,14 +68,15 @@ function trunk(figure: Skeleton, paint: MusclePaint): Solid[] {
     lump(waist, belly, [4.5 + breath / 2, 5, 0], [6.5 + breath / 2, 16, 10], paint('core')),
     lump(waist, belly, [-4.5, 3, 0], [6.3, 14, 10], paint('lower_back')),
     lump(shoulders, chest, [-2.5, 1.5, 0], [6.5, 7, 15], paint('traps')),
-    tube(shoulders, along(head, face.up, -5), 4.8, paint('neck')),
+    tube(shoulders, along(head, face.up, -5), 4.8, paint('neck') ?? 'body'),
     ball(head, [9.5, 11, 8.3], 'body', face),
     lump(head, face, [-1.6, 2, 0], [9.4, 9.8, 8.6], 'hair'),
     lump(head, face, [9.2, -1.5, 0], [2, 2.4, 1.5], 'body'),
   ];
 }
 
-function half(figure: Skeleton, name: Side, paint: MusclePaint): Solid[] {
+function half(figure: Skeleton, name: Side, paintOf: MusclePaint): Solid[] {
+  const paint = (muscle: Muscle): Paint | undefined => paintOf(muscle, name);
   const { hips, waist, ribs, shoulders, pelvis, belly, chest } = figure;
   const { side, arm, leg } = figure[name];
   const [fingers, heel, toe] = [
@@ -79,11 +87,11 @@ function half(figure: Skeleton, name: Side, paint: MusclePaint): Solid[] {
   const handLength = distance(arm.end, fingers);
   const hand = handLength > 1 ? axesAlong(minus(fingers, arm.end), arm.lower.right) : arm.lower;
   return [
-    lump(ribs, chest, [5.8, 11.5, 7.5 * side], [6, 7.5, 8.8], paint('chest')),
+    lump(ribs, chest, [5.6, 12.5, 5.4 * side], [6, 7.6, 12], paint('chest')),
     lump(ribs, chest, [-4.6, 6, 8 * side], [7, 15.5, 9], paint('back')),
     lump(waist, belly, [0.5, 5, 8.5 * side], [6.8, 12, 5.8], paint('obliques')),
-    lump(hips, pelvis, [-4.3, 0.5, 7.8 * side], [8.2, 9.5, 9], paint('glutes')),
-    lump(hips, pelvis, [5, 1, 8 * side], [5, 8, 5], paint('hip_flexors')),
+    lump(hips, pelvis, [-3, 1.5, 5.2 * side], [8.2, 10.5, 12.2], paint('glutes') ?? 'clothes'),
+    lump(hips, pelvis, [5, 1, 8 * side], [5, 8, 5], paint('hip_flexors') ?? 'clothes'),
 
     tube(shoulders, arm.root, 5.2, 'body'),
     lump(arm.root, arm.upper, [0, -1.5, 0], [6.6, 8.2, 6.6], paint('shoulders')),
@@ -94,6 +102,8 @@ function half(figure: Skeleton, name: Side, paint: MusclePaint): Solid[] {
     lump(arm.middle, arm.lower, [0, -10, 0], [4.3, 12.5, 4.3], paint('forearms')),
     ball(between(arm.end, fingers), [4 - handLength / 7, 4.4 + handLength / 3, 4], 'body', hand),
 
+    ball(leg.root, 7.9, 'clothes'),
+    tube(leg.root, along(leg.root, leg.upper.up, -13), 8, 'clothes'),
     ...bone(leg.root, leg.middle, 7.6, 5.2),
     lump(leg.root, leg.upper, [2.6, -21, 0.6 * side], [6.3, 20, 7], paint('quads')),
     lump(leg.root, leg.upper, [-2.6, -21, 0.4 * side], [6, 18.5, 6.8], paint('hamstrings')),
@@ -103,7 +113,7 @@ function half(figure: Skeleton, name: Side, paint: MusclePaint): Solid[] {
     lump(leg.middle, leg.lower, [1.6, -17, 0], [3.6, 14, 3.8], paint('shins')),
     ...[...bone(heel, toe, 4, 3), ...bone(leg.end, toe, 3.6, 3)].map((part): Solid => ({
       ...part,
-      paint: 'hair',
+      paint: 'clothes',
     })),
   ];
 }

@@ -73,12 +73,12 @@ export function handleBar(overhang = 8): Prop {
   };
 }
 
-/** Straps from a point overhead to the hands, or to other places. */
+/** Straps from a beam overhead to the hands, or to other places. */
 export function straps(anchor: Vector, ends: readonly Place[] = ['leftHand', 'rightHand']): Prop {
   const [x, y, z] = anchor;
   return {
     is: 'suspension_trainer',
-    fixed: frame([x, y, z - 25], [x, y, z + 25]),
+    fixed: [block([x, y + 6, z], [12, 10, 110], 'furniture'), ball(anchor, 3.5, 'iron')],
     moving: (figure) =>
       through(ends, figure).flatMap((end) => [
         tube(anchor, end, 1.2, 'rubber'),

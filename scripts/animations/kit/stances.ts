@@ -75,7 +75,7 @@ export const SIDE_LYING: Pose = {
 };
 
 /**
- * A straight body on its toes, which stay at 0 and `on` high. On the floor, a lean of 72 is the
+ * A straight body on its toes, which stay at 0 and `on` high. On the floor, a lean of 70.5 is the
  * top of a push-up, with the shoulders at 133, and 85 is the bottom.
  */
 export function plank(lean: number, arms: Limb, on = 0): Pose {
