@@ -1,7 +1,11 @@
 import type { Movements } from '../movement';
 import { CURLS } from './curls';
+import { ERGOMETERS } from './ergometers';
+import { FLOOR_INTERVALS } from './floorIntervals';
+import { FLOWS } from './flows';
 import { GLUTES } from './glutes';
 import { HINGES } from './hinges';
+import { HIP_STRETCHES } from './hipStretches';
 import { INTERVALS } from './intervals';
 import { LEG_STRETCHES } from './legStretches';
 import { LEG_WORK } from './legWork';
@@ -41,8 +45,12 @@ export const MOVEMENTS_BY_AREA: Record<string, Movements> = {
   sideCore: SIDE_CORE,
   lowerBack: LOWER_BACK,
   steadyCardio: STEADY_CARDIO,
+  ergometers: ERGOMETERS,
   intervals: INTERVALS,
+  floorIntervals: FLOOR_INTERVALS,
   legStretches: LEG_STRETCHES,
+  hipStretches: HIP_STRETCHES,
   spineStretches: SPINE_STRETCHES,
   upperStretches: UPPER_STRETCHES,
+  flows: FLOWS,
 };
