@@ -2,6 +2,9 @@ import type { Movements } from '../movement';
 import { BODYWEIGHT_ROWS } from './bodyweightRows';
 import { CALF_RAISES } from './calfRaises';
 import { CURLS } from './curls';
+import { ERGOMETERS } from './ergometers';
+import { FLOOR_INTERVALS } from './floorIntervals';
+import { FLOWS } from './flows';
 import { FLYS } from './flys';
 import { GLUTES } from './glutes';
 import { GRIP } from './grip';
@@ -9,6 +12,7 @@ import { HAMSTRING_BRIDGES } from './hamstringBridges';
 import { HANDSTANDS } from './handstands';
 import { HINGES } from './hinges';
 import { HIP_DRIVES } from './hipDrives';
+import { HIP_STRETCHES } from './hipStretches';
 import { INNER_THIGHS } from './innerThighs';
 import { INTERVALS } from './intervals';
 import { KNEE_EXTENSIONS } from './kneeExtensions';
@@ -42,6 +46,9 @@ export const MOVEMENTS_BY_AREA: Record<string, Movements> = {
   bodyweightRows: BODYWEIGHT_ROWS,
   calfRaises: CALF_RAISES,
   curls: CURLS,
+  ergometers: ERGOMETERS,
+  floorIntervals: FLOOR_INTERVALS,
+  flows: FLOWS,
   flys: FLYS,
   glutes: GLUTES,
   grip: GRIP,
@@ -49,6 +56,7 @@ export const MOVEMENTS_BY_AREA: Record<string, Movements> = {
   handstands: HANDSTANDS,
   hinges: HINGES,
   hipDrives: HIP_DRIVES,
+  hipStretches: HIP_STRETCHES,
   innerThighs: INNER_THIGHS,
   intervals: INTERVALS,
   kneeExtensions: KNEE_EXTENSIONS,
