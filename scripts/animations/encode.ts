@@ -2,7 +2,8 @@ import { execFileSync } from 'node:child_process';
 
 import { FRAMES_PER_SECOND } from './figure/timeline';
 import { fingerprintOf } from './fingerprint';
-import { type Frame, painterFor, type Scene } from './scene';
+import { momentsOf } from './moments';
+import { painterFor, type Scene } from './scene';
 
 /** Drawn larger than shown, which smooths the edges. */
 const DRAWN = 648;
@@ -40,19 +41,6 @@ export function writeThumbnail(scene: Scene, path: string): void {
   ffmpeg([pixels], DRAWN, `-vf scale=${THUMBNAIL}:-1:flags=area -quality 62`, path);
 }
 
-function evenly(frames: readonly Frame[], count: number, end: number): Frame[] {
-  const picks = Array.from({ length: count }, (_, step) => Math.floor((step * end) / count));
-  return picks.flatMap((index) => frames[index] ?? []);
-}
-
-/** Two poses are shown with the way between them. More are shown as far as they fit. */
-function telling({ frames, keys }: Scene, count: number): Frame[] {
-  if (keys.length === 2) return [...evenly(frames, count - 1, frames.length / 2), ...keys.slice(1)];
-  return keys.length < count
-    ? evenly(frames, count, frames.length)
-    : evenly(keys, count, keys.length);
-}
-
 /** A labelled page of moments from each scene: two scenes a row, or one in more detail. */
 export function writeContactSheet(
   scenes: [string, Scene][],
@@ -60,10 +48,9 @@ export function writeContactSheet(
   path: string,
 ): void {
   const [columns, each] = [CELLS * 2, detailed ? CELLS * 2 : CELLS];
-  const cells = scenes.flatMap(([, scene]) => {
-    const shown = detailed ? evenly(scene.frames, each, scene.frames.length) : telling(scene, each);
-    return shown.map(painterFor(scene, scene.frames, CELL));
-  });
+  const cells = scenes.flatMap(([, scene]) =>
+    momentsOf(scene, each).map(painterFor(scene, scene.frames, CELL)),
+  );
   const labels = scenes.map(([id], index) => {
     const [x, y] = [((index * each) % columns) * CELL, Math.floor((index * each) / columns) * CELL];
     return `drawtext=text=${id}:fontsize=18:x=${x + 3}:y=${y + CELL - 20}`;

@@ -2,7 +2,7 @@ import type { Exercise } from '@shared/exercises';
 
 import { range } from './drawing/camera';
 import { gap, type Solid } from './drawing/solids';
-import type { JointName } from './figure/pose';
+import { type JointName, SIDES } from './figure/pose';
 import { FRAMES_PER_SECOND } from './figure/timeline';
 import type { Movement } from './movement';
 import type { Frame, Scene } from './scene';
@@ -14,7 +14,6 @@ const LONGEST_SECONDS = 14;
 /** Centimetres in one frame. A sprinter's foot stays under it; an elbow that flips does not. */
 const FASTEST_JOINT = 34;
 
-const SIDES = ['left', 'right'] as const;
 const JOINTS: JointName[] = [
   'hips',
   'waist',
@@ -23,9 +22,10 @@ const JOINTS: JointName[] = [
   ...SIDES.flatMap((side) => [`${side}Elbow`, `${side}Knee`, `${side}Ankle`] as const),
 ];
 
-function rests({ body }: Frame, fixed: readonly Solid[]): boolean {
+function rests({ body, bearing }: Frame, fixed: readonly Solid[]): boolean {
+  const supports = [...fixed, ...bearing];
   const touches = ({ shape, centre, spokes }: Solid): boolean =>
-    shape === 'ball' && fixed.some((prop) => gap(prop, centre) < length(spokes[0]) + SLACK);
+    shape === 'ball' && supports.some((prop) => gap(prop, centre) < length(spokes[0]) + SLACK);
   return range(body, ROOM.up)[0] < SLACK || body.some(touches);
 }
 

@@ -3,7 +3,7 @@ import type { Equipment } from '@shared/exercises';
 import type { View } from './drawing/camera';
 import type { Solid } from './drawing/solids';
 import type { Muscle } from './figure/body';
-import type { Pose, Side } from './figure/pose';
+import type { JointName, Pose, Side } from './figure/pose';
 import type { Skeleton } from './figure/skeleton';
 
 /** Equipment or furniture. */
@@ -14,6 +14,14 @@ export interface Prop {
   fixed?: readonly Solid[];
   /** The parts that follow the figure. `time` runs from 0 to 1 through the loop. */
   moving?: (figure: Skeleton, time: number) => readonly Solid[];
+  /** Parts that follow the figure and carry its weight, such as pedals. */
+  bearing?: (figure: Skeleton) => readonly Solid[];
+}
+
+/** The picture takes in these joints, and `margin` centimetres around each. */
+export interface CloseUp {
+  joints: readonly JointName[];
+  margin: number;
 }
 
 export interface Movement {
@@ -21,6 +29,8 @@ export interface Movement {
   poses: readonly Pose[];
   props?: readonly Prop[];
   view?: View;
+  /** For a motion too small to read in a shot of the whole figure. */
+  closeUp?: CloseUp;
   /** The pose that the thumbnail shows. It is the second unless given. */
   still?: number;
   /** Names the muscles in full amber, where the catalogue's group is too broad. */

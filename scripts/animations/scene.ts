@@ -2,11 +2,11 @@ import type { Exercise } from '@shared/exercises';
 
 import { cameraOn, range, type View } from './drawing/camera';
 import { blankPicture, outline, painted } from './drawing/picture';
-import { block, type Solid } from './drawing/solids';
+import { ball, block, type Solid } from './drawing/solids';
 import { bodySolids, type MusclePaint } from './figure/body';
 import { type Skeleton, skeletonOf } from './figure/skeleton';
 import { framesOf } from './figure/timeline';
-import type { Movement } from './movement';
+import type { CloseUp, Movement } from './movement';
 import { ROOM, type Vector } from './vector';
 
 const USUAL_VIEW: View = [32, 12];
@@ -15,14 +15,15 @@ export interface Frame {
   figure: Skeleton;
   body: Solid[];
   held: Solid[];
+  /** Those of `held` that carry the figure. */
+  bearing: Solid[];
 }
 
 export interface Scene {
   view: View;
+  closeUp?: CloseUp;
   fixed: Solid[];
   frames: Frame[];
-  /** One frame for each pose. */
-  keys: Frame[];
   still: Frame;
 }
 
@@ -43,21 +44,20 @@ function musclePaint(exercise: Exercise, movement: Movement): MusclePaint {
 }
 
 export function sceneOf(exercise: Exercise, movement: Movement): Scene {
-  const { poses, props = [], view = USUAL_VIEW, still = 1 } = movement;
+  const { poses, props = [], view = USUAL_VIEW, closeUp, still = 1 } = movement;
   const paint = musclePaint(exercise, movement);
-  const frameOf = (figure: Skeleton, index: number, all: readonly Skeleton[]): Frame => ({
-    figure,
-    body: bodySolids(figure, paint),
-    held: props.flatMap((prop) => prop.moving?.(figure, index / all.length) ?? []),
-  });
-  const keys = poses.map(skeletonOf).map(frameOf);
-  const stillFrame = keys[still];
+  const frameOf = (figure: Skeleton, index: number, all: readonly Skeleton[]): Frame => {
+    const moving = props.flatMap((prop) => prop.moving?.(figure, index / all.length) ?? []);
+    const bearing = props.flatMap((prop) => prop.bearing?.(figure) ?? []);
+    return { figure, body: bodySolids(figure, paint), held: [...moving, ...bearing], bearing };
+  };
+  const stillFrame = poses.map(skeletonOf).map(frameOf)[still];
   if (!stillFrame) throw new Error(`${exercise.id} has no pose ${still} for its thumbnail.`);
   return {
     view,
+    closeUp,
     fixed: props.flatMap((prop) => prop.fixed ?? []),
     frames: framesOf(poses).map(frameOf),
-    keys,
     still: stillFrame,
   };
 }
@@ -82,7 +82,7 @@ function floorUnder(solids: readonly Solid[]): Solid {
 
 /** Frames the given moments of a scene, and returns a function that draws one as RGB pixels. */
 export function painterFor(
-  { view, fixed }: Scene,
+  { view, closeUp, fixed }: Scene,
   shown: readonly Frame[],
   size: number,
 ): (frame: Frame) => Uint8ClampedArray {
@@ -90,7 +90,10 @@ export function painterFor(
   const floor = floorUnder(everything);
   // Shadows are framed too, which keeps the floor in sight under a figure that hangs.
   const feet = shown.flatMap(({ body }) => body.map(shadowOf));
-  const camera = cameraOn([...everything, ...feet], view);
+  const near = closeUp?.joints.flatMap((joint) =>
+    shown.map(({ figure }) => ball(figure[joint], closeUp.margin, 'body')),
+  );
+  const camera = cameraOn(near ?? [...everything, ...feet], view);
   const room = painted(blankPicture(size), camera, [floor, ...fixed.map(shadowOf), ...fixed]);
   return ({ body, held }) => {
     const moving = [...body, ...held];

@@ -18,6 +18,8 @@ export const BUILD = {
 } as const;
 
 export type Side = 'left' | 'right';
+export const SIDES: readonly Side[] = ['left', 'right'];
+
 export type JointName =
   | 'hips'
   | 'waist'

@@ -1,6 +1,6 @@
 import { type Limb, type Pose, swing } from '../figure/pose';
 import { cos, sin } from '../vector';
-import { planted } from './stances';
+import { planted } from './feet';
 
 type Footfall = readonly [forward: number, lift: number, heel: number];
 

@@ -1,6 +1,7 @@
 import { cycle, type Pose } from '../figure/pose';
 import { cos, sin } from '../vector';
-import { HANDS_ON_HIPS, planted } from './stances';
+import { planted } from './feet';
+import { HANDS_ON_HIPS } from './hands';
 
 /** Up, back, down and forward. */
 export function shoulderRoll(seconds: number, pose: Pose): Pose[] {

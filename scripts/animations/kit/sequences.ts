@@ -1,4 +1,28 @@
-import type { Pose } from '../figure/pose';
+import { cycle, type Limb, mirrored, type Pose } from '../figure/pose';
+import { cos } from '../vector';
+
+/** The same stance with the arms in each position in turn. */
+export function withArms(stance: Pose, ...positions: Limb[]): Pose[] {
+  return positions.map((arms) => ({ ...stance, arms }));
+}
+
+/** The same stance with the right arm in each position in turn. */
+export function withRightArm(stance: Pose, ...positions: Limb[]): Pose[] {
+  return positions.map((rightArm) => ({ ...stance, rightArm }));
+}
+
+/** Adds the same entries, such as a grip, to every pose. */
+export function allWith(shared: Partial<Pose>, poses: readonly Pose[]): Pose[] {
+  return poses.map((pose) => ({ ...pose, ...shared }));
+}
+
+export function held(pose: Pose): Pose {
+  return { ...pose, hold: 1.5 };
+}
+
+export function passing(pose: Pose): Pose {
+  return { ...pose, passing: true };
+}
 
 /** Goes through the poses and back the same way, at the same pace, turning round at rest. */
 export function andBack(poses: readonly Pose[]): Pose[] {
@@ -36,4 +60,17 @@ export function enteredIn(seconds: number, poses: readonly Pose[]): Pose[] {
 /** Sets one pace for the poses that have none of their own. */
 export function paced(seconds: number, poses: readonly Pose[]): Pose[] {
   return poses.map((pose) => ({ seconds, ...pose }));
+}
+
+/** Goes from the rest to each side in turn. */
+export function alternating(rest: Pose, side: Pose, seconds: number): Pose[] {
+  return paced(seconds, [rest, side, rest, mirrored(side)]);
+}
+
+/** The pose of a `traced` repetition that is farthest from its start. */
+export const TRACED_PEAK = 12;
+
+/** A repetition worked out all along its way, from 0 to 1 and back, so that a hand keeps its hold. */
+export function traced(poseAt: (share: number) => Pose): Pose[] {
+  return cycle(2.4, (degrees) => poseAt((1 - cos(degrees)) / 2));
 }

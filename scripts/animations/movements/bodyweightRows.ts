@@ -1,17 +1,15 @@
 import { aim, type Pose, reach } from '../figure/pose';
-import { dipBars, wall } from '../kit/furniture';
-import { emptyBar, rackArms, stool, SUSPENSION_STRAPS } from '../kit/pullProps';
-import {
-  CHEST_LIFTED,
-  FROM_BEHIND,
-  handAt,
-  onHeels,
-  OVER_THE_BACK,
-  traced,
-  TRACED_PEAK,
-  underThigh,
-} from '../kit/pullStances';
-import { KNEES_UP, PRONE, SEATED } from '../kit/stances';
+import { emptyBar } from '../kit/equipment/barbells';
+import { stool, wall } from '../kit/equipment/furniture';
+import { dipBars, rackArms } from '../kit/equipment/racks';
+import { SUSPENSION_STRAPS } from '../kit/equipment/straps';
+import { CHEST_LIFTED, KNEES_UP, PRONE } from '../kit/floorStances';
+import { handAt } from '../kit/hands';
+import { onHeels } from '../kit/leaningStances';
+import { underThigh } from '../kit/places';
+import { traced, TRACED_PEAK } from '../kit/sequences';
+import { SEATED } from '../kit/stances';
+import { FROM_BEHIND, OVER_THE_BACK } from '../kit/views';
 import type { Movements } from '../movement';
 import { mix, type Vector } from '../vector';
 

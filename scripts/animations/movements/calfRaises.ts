@@ -1,14 +1,16 @@
 import type { View } from '../drawing/camera';
 import { aim, type Pose, reach } from '../figure/pose';
-import { wall } from '../kit/furniture';
-import { HANDS_BY_SHOULDER_PADS, seatedCalfMachine, standingCalfMachine } from '../kit/legMachines';
-import { chairToHold, handOnChair } from '../kit/legProps';
-import { allWith, ARMS_DOWN, lifted, onStepEdge } from '../kit/legStances';
-import { ARMS_CROSSED, HANDS_ON_HIPS, planted, STANDING } from '../kit/stances';
-import { dumbbells } from '../kit/weights';
+import { seatedCalfMachine, standingCalfMachine } from '../kit/equipment/calfMachines';
+import { chairToHold, handOnChair, wall } from '../kit/equipment/furniture';
+import { dumbbells } from '../kit/equipment/handWeights';
+import { HANDS_BY_SHOULDER_PADS } from '../kit/equipment/machineParts';
+import { lifted, onStepEdge, planted } from '../kit/feet';
+import { ARMS_CROSSED, ARMS_DOWN, HANDS_ON_HIPS } from '../kit/hands';
+import { allWith } from '../kit/sequences';
+import { STANDING } from '../kit/stances';
 import type { Movements } from '../movement';
 
-const FROM_BEHIND: View = [-28, 8];
+const CALF_VIEW: View = [-28, 8];
 
 const HEELS_UP = planted(0, 11, { heel: 44 });
 const RISEN: Pose = { at: [8, 101.8], legs: HEELS_UP, seconds: 0.8, hold: 0.4 };
@@ -33,7 +35,7 @@ export const CALF_RAISES: Movements = {
       CALF_RAISE,
     ),
     props: [wall(48)],
-    view: FROM_BEHIND,
+    view: CALF_VIEW,
   },
   'single-leg-calf-raise': {
     poses: allWith({ leftLeg: aim(4, -85), leftArm: handOnChair(38), rightArm: HANDS_ON_HIPS }, [
@@ -41,7 +43,7 @@ export const CALF_RAISES: Movements = {
       RISEN,
     ]),
     props: [chairToHold(38)],
-    view: FROM_BEHIND,
+    view: CALF_VIEW,
   },
   'bent-knee-calf-raise': {
     poses: allWith({ arms: HANDS_ON_HIPS, lean: 14 }, [
@@ -53,7 +55,7 @@ export const CALF_RAISES: Movements = {
   'dumbbell-calf-raise': {
     poses: allWith({ arms: ARMS_DOWN }, CALF_RAISE),
     props: [dumbbells([1, 0, 0])],
-    view: FROM_BEHIND,
+    view: CALF_VIEW,
   },
   'tibialis-raise': {
     poses: allWith({ arms: ARMS_CROSSED }, [
@@ -71,7 +73,7 @@ export const CALF_RAISES: Movements = {
       { at: [6, 114], legs: lifted(6, 30, 36), seconds: 0.18, airborne: true },
       { at: [6, 99.5], legs: planted(0, 11, { heel: 36 }), seconds: 0.18, passing: true },
     ]),
-    view: FROM_BEHIND,
+    view: CALF_VIEW,
     still: 2,
   },
   'machine-standing-calf-raise': {
@@ -80,7 +82,7 @@ export const CALF_RAISES: Movements = {
       { ...RISEN, at: [5, 115.4], legs: onStepEdge(STEP.edge, STEP.height, 40) },
     ]),
     props: [standingCalfMachine(STEP.edge, STEP.height)],
-    view: FROM_BEHIND,
+    view: CALF_VIEW,
   },
   'seated-calf-raise': {
     poses: [seatedWithHeels(-20, 72), { ...seatedWithHeels(40, 84), seconds: 0.8, hold: 0.4 }],

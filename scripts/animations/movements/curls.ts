@@ -1,27 +1,27 @@
 import { aim, type Pose, reach, type Side, swing } from '../figure/pose';
 import { type Skeleton, skeletonOf } from '../figure/skeleton';
-import { backedBench } from '../kit/furniture';
-import { cable, handleBar } from '../kit/lines';
-import { curlMachine, preacherBench } from '../kit/pullMachines';
-import { BAND_UNDER_FEET, stirrupCable, stool, SUSPENSION_STRAPS } from '../kit/pullProps';
-import {
-  handAt,
-  onHeels,
-  STAGGERED,
-  standingWith,
-  traced,
-  TRACED_PEAK,
-  underThigh,
-  withArms,
-} from '../kit/pullStances';
-import { HANDS_ON_HIPS, planted, SEATED, SIDE_LYING, STANDING } from '../kit/stances';
-import { barbell, betweenHands, dumbbells, kettlebell } from '../kit/weights';
+import { curlMachine, preacherBench } from '../kit/equipment/armMachines';
+import { BAND_UNDER_FEET } from '../kit/equipment/bands';
+import { barbell } from '../kit/equipment/barbells';
+import { backedBench } from '../kit/equipment/benches';
+import { cable, handleBar, stirrupCable } from '../kit/equipment/cables';
+import { stool } from '../kit/equipment/furniture';
+import { dumbbells, kettlebell } from '../kit/equipment/handWeights';
+import { SUSPENSION_STRAPS } from '../kit/equipment/straps';
+import { planted } from '../kit/feet';
+import { SIDE_LYING } from '../kit/floorStances';
+import { handAt, HANDS_ON_HIPS } from '../kit/hands';
+import { onHeels } from '../kit/leaningStances';
+import { betweenHands, underThigh } from '../kit/places';
+import { traced, TRACED_PEAK, withArms } from '../kit/sequences';
+import { SEATED, STAGGERED, STANDING } from '../kit/stances';
 import type { Movements } from '../movement';
 import { add, along, between, mix, ROOM, times, type Vector, within } from '../vector';
 
-const CURL = standingWith(aim([2, 7], [6, 7]), aim([10, 6], [150, 2]));
+const CURL = withArms(STANDING, aim([2, 7], [6, 7]), aim([10, 6], [150, 2]));
 /** A bar keeps the hands the same distance apart, and in front of the thighs. */
-const barCurl = (top: number): Pose[] => standingWith(aim([6, 4], [17, 4]), aim([12, 4], [top, 4]));
+const barCurl = (top: number): Pose[] =>
+  withArms(STANDING, aim([6, 4], [17, 4]), aim([12, 4], [top, 4]));
 
 /** The palms face the thighs at the bottom, and have turned up by the time the forearm is level. */
 function turningGrip(figure: Skeleton, side: Side): Vector {
@@ -83,7 +83,7 @@ export const CURLS: Movements = {
   },
   'dumbbell-curl': { poses: CURL, props: [dumbbells(turningGrip)] },
   'hammer-curl': {
-    poses: standingWith(aim([2, 7], [6, 7]), aim([8, 6], [135, 2])),
+    poses: withArms(STANDING, aim([2, 7], [6, 7]), aim([8, 6], [135, 2])),
     props: [dumbbells('hammer')],
   },
   'incline-dumbbell-curl': {
@@ -120,7 +120,7 @@ export const CURLS: Movements = {
   },
   'band-curl': { poses: CURL, props: [BAND_UNDER_FEET] },
   'kettlebell-horn-curl': {
-    poses: standingWith(aim([10, 0], [30, -20]), aim([34, 0], [160, -20])),
+    poses: withArms(STANDING, aim([10, 0], [30, -20]), aim([34, 0], [160, -20])),
     props: [kettlebell()],
   },
   'suspension-curl': {

@@ -18,10 +18,11 @@ import {
   STAIR_RAIL,
   stairMill,
   uprightBike,
-} from '../kit/cardioMachines';
+} from '../kit/equipment/cardioMachines';
+import { planted } from '../kit/feet';
 import { stride } from '../kit/gaits';
 import { andBack, twice } from '../kit/sequences';
-import { planted, SEATED } from '../kit/stances';
+import { SEATED } from '../kit/stances';
 import type { Movements } from '../movement';
 import { cos, sin, type Vector } from '../vector';
 
@@ -116,8 +117,6 @@ export const ERGOMETERS: Movements = {
         planted(23 * sin(angle), 12, { on: 26 + 7 * cos(angle), turn: 0 }),
       ),
       ...opposedHands(degrees, (angle) => [42 - 13 * sin(angle), 140, 26]),
-      // Only the moving pedals carry the figure.
-      airborne: true,
     })),
     props: [elliptical()],
     view: [16, 10],

@@ -1,23 +1,24 @@
-import { aim, mirrored, type Pose } from '../figure/pose';
+import { aim, type Pose } from '../figure/pose';
 import {
   CROUCH,
   FEET_BACK,
   HIGH_PLANK,
   LOW_PLANK,
-  onToes,
   SQUATTING_DOWN,
   STEPS_BACK,
-} from '../kit/handsDown';
-import { andBack, paced, twice } from '../kit/sequences';
-import { palm, planted, STANDING } from '../kit/stances';
+} from '../kit/crouchToPlank';
+import { planted, tiptoe } from '../kit/feet';
+import { palm } from '../kit/hands';
+import { alternating, andBack, paced, twice } from '../kit/sequences';
+import { STANDING } from '../kit/stances';
 import type { Movements } from '../movement';
 
-const KNEE_IN: Pose = { ...HIGH_PLANK, at: [-8, 48], lean: 73, rightLeg: onToes(-32, 3) };
+const KNEE_IN: Pose = { ...HIGH_PLANK, at: [-8, 48], lean: 73, rightLeg: tiptoe(-32, 3) };
 const CHANGING_LEGS: Pose = {
   ...HIGH_PLANK,
   at: [-9, 55],
   lean: 84,
-  legs: onToes(-76, 8),
+  legs: tiptoe(-76, 8),
   passing: true,
 };
 
@@ -25,7 +26,7 @@ const FEET_IN_FLIGHT: Pose = {
   ...HIGH_PLANK,
   at: [-12, 70],
   lean: 101,
-  legs: onToes(-54, 14),
+  legs: tiptoe(-54, 14),
   seconds: 0.22,
   passing: true,
 };
@@ -37,16 +38,16 @@ function crawl(first: number, second: number, firstLift = 0, secondLift = 0): Po
     lean: 82,
     nod: -12,
     rightArm: palm(first + 50, 20, firstLift),
-    leftLeg: onToes(first - 54, firstLift),
+    leftLeg: tiptoe(first - 54, firstLift),
     leftArm: palm(second + 50, 20, secondLift),
-    rightLeg: onToes(second - 54, secondLift),
+    rightLeg: tiptoe(second - 54, secondLift),
     passing: firstLift + secondLift > 0,
   };
 }
 
 export const FLOOR_INTERVALS: Movements = {
   'mountain-climber': {
-    poses: twice(paced(0.2, [CHANGING_LEGS, KNEE_IN, CHANGING_LEGS, mirrored(KNEE_IN)])),
+    poses: twice(alternating(CHANGING_LEGS, KNEE_IN, 0.2)),
     view: [18, 10],
   },
   burpee: {
@@ -97,9 +98,9 @@ export const FLOOR_INTERVALS: Movements = {
     poses: twice(
       andBack(
         paced(0.2, [
-          { ...HIGH_PLANK, legs: onToes(FEET_BACK, 0, 7) },
-          { ...HIGH_PLANK, at: [-8, 49], lean: 77, legs: onToes(FEET_BACK, 7, 22), passing: true },
-          { ...HIGH_PLANK, at: [-7.5, 44], lean: 71, legs: onToes(FEET_BACK + 5, 0, 40) },
+          { ...HIGH_PLANK, legs: tiptoe(FEET_BACK, 0, 7) },
+          { ...HIGH_PLANK, at: [-8, 49], lean: 77, legs: tiptoe(FEET_BACK, 7, 22), passing: true },
+          { ...HIGH_PLANK, at: [-7.5, 44], lean: 71, legs: tiptoe(FEET_BACK + 5, 0, 40) },
         ]),
       ),
     ),

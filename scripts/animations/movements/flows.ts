@@ -1,17 +1,12 @@
 import { aim, carry, cycle, type Limb, mirrored, type Pose, reach, swing } from '../figure/pose';
-import { chair } from '../kit/furniture';
-import { CROUCH, FEET_BACK, HIGH_PLANK, LOW_PLANK, onToes, STEPS_BACK } from '../kit/handsDown';
+import { CROUCH, FEET_BACK, HIGH_PLANK, LOW_PLANK, STEPS_BACK } from '../kit/crouchToPlank';
+import { chair } from '../kit/equipment/furniture';
+import { planted, tiptoe } from '../kit/feet';
+import { KNEES_UP } from '../kit/floorStances';
+import { ARMS_CROSSED, HANDS_ON_HIPS, palm } from '../kit/hands';
 import { circlingFoot, hipCircle, shoulderRoll } from '../kit/jointCircles';
 import { andBack, enteredIn, paced } from '../kit/sequences';
-import {
-  ARMS_CROSSED,
-  HANDS_ON_HIPS,
-  KNEES_UP,
-  palm,
-  planted,
-  SEATED,
-  STANDING,
-} from '../kit/stances';
+import { SEATED, STANDING } from '../kit/stances';
 import type { Movements } from '../movement';
 import { cos, sin } from '../vector';
 
@@ -76,7 +71,7 @@ const SUN_SALUTATION = paced(0.3, [
     lean: 62,
     curl: -44,
     nod: -10,
-    legs: onToes(FEET_BACK),
+    legs: tiptoe(FEET_BACK),
     seconds: 0.7,
     hold: 0.4,
   },

@@ -1,10 +1,13 @@
 import { aim, carry, swing } from '../figure/pose';
-import { anchorPost, straps } from '../kit/lines';
-import { bandFromBehind, twinCables } from '../kit/pressLines';
-import { PEC_DECK } from '../kit/pressMachines';
-import { BENCH, ON_BENCH, reclined, SPLIT_STANCE, withArms } from '../kit/pressStances';
-import { plank, STANDING } from '../kit/stances';
-import { dumbbells } from '../kit/weights';
+import { anchorPost, bandFromBehind } from '../kit/equipment/bands';
+import { BENCH } from '../kit/equipment/benches';
+import { twinCables } from '../kit/equipment/cables';
+import { PEC_DECK } from '../kit/equipment/chestAndShoulderMachines';
+import { dumbbells } from '../kit/equipment/handWeights';
+import { straps } from '../kit/equipment/straps';
+import { plank } from '../kit/leaningStances';
+import { withArms } from '../kit/sequences';
+import { ON_BENCH, reclined, SPLIT_STANCE, STANDING } from '../kit/stances';
 import type { Movements } from '../movement';
 import type { Vector } from '../vector';
 

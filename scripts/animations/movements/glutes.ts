@@ -1,25 +1,26 @@
 import { aim, carry, type Pose, reach } from '../figure/pose';
-import { alternating } from '../kit/coreStances';
-import { box, chair, crossBench, SEAT_HEIGHT } from '../kit/furniture';
-import { ANKLE_STRAP, BAR_PAD, HIP_THRUST_MACHINE, loopBand } from '../kit/hipAndCoreMachines';
-import { cable } from '../kit/lines';
-import { ALL_FOURS, ARMS_CROSSED, HANDS_ON_HIPS, planted, STANDING, SUPINE } from '../kit/stances';
-import { barbell, betweenHands, dumbbellAt } from '../kit/weights';
+import { loopBand } from '../kit/equipment/bands';
+import { BAR_PAD, barbell } from '../kit/equipment/barbells';
+import { crossBench } from '../kit/equipment/benches';
+import { cable } from '../kit/equipment/cables';
+import { box, chairToHold, handOnChair } from '../kit/equipment/furniture';
+import { DUMBBELL_ON_HIPS } from '../kit/equipment/handWeights';
+import { HIP_THRUST_MACHINE } from '../kit/equipment/hipMachines';
+import { SEAT_HEIGHT } from '../kit/equipment/parts';
+import { ankleStraps } from '../kit/equipment/straps';
+import { planted } from '../kit/feet';
+import { ALL_FOURS, SUPINE } from '../kit/floorStances';
+import { ARMS_CROSSED, HANDS_ON_HIPS } from '../kit/hands';
+import { allWith, alternating } from '../kit/sequences';
+import { STANDING } from '../kit/stances';
 import type { Movement, Movements, Prop } from '../movement';
-import { ROOM } from '../vector';
 
 const BRIDGE_DOWN: Pose = { ...SUPINE, pin: 'shoulders', at: [-50, 11], legs: planted(38, 12) };
 const BRIDGE_UP: Pose = { ...BRIDGE_DOWN, lean: -116, nod: 38, hold: 0.3 };
 
 function bridge(change: Partial<Pose>, props: Prop[] = []): Movement {
-  const poses = [BRIDGE_DOWN, BRIDGE_UP].map((pose) => ({ ...pose, ...change }));
-  return { poses, props, view: [14, 10] };
+  return { poses: allWith(change, [BRIDGE_DOWN, BRIDGE_UP]), props, view: [14, 10] };
 }
-
-const DUMBBELL_ON_HIPS: Prop = {
-  is: 'dumbbells',
-  moving: (figure) => dumbbellAt(betweenHands(figure), ROOM.right),
-};
 
 const THRUST_DOWN: Pose = {
   pin: 'shoulders',
@@ -32,11 +33,10 @@ const THRUST_UP: Pose = { ...THRUST_DOWN, at: [-52, 56], lean: -88, nod: 35, hol
 const FIRM_SEAT = box(-84, -42, SEAT_HEIGHT, 70);
 
 function thrust(change: Partial<Pose>, props: Prop[]): Movement {
-  const poses = [THRUST_DOWN, THRUST_UP].map((pose) => ({ ...pose, ...change }));
-  return { poses, props, view: [18, 8] };
+  return { poses: allWith(change, [THRUST_DOWN, THRUST_UP]), props, view: [18, 8] };
 }
 
-const AT_CHAIR: Pose = { ...STANDING, lean: 5, arms: reach([32, 91, 14]), rightLeg: aim([0, 1]) };
+const AT_CHAIR: Pose = { ...STANDING, lean: 5, arms: handOnChair(40), rightLeg: aim([0, 1]) };
 const AT_FRAME: Pose = {
   at: [-6, 91],
   lean: 26,
@@ -79,7 +79,7 @@ export const GLUTES: Movements = {
   },
   'standing-hip-extension': {
     poses: [AT_CHAIR, { ...AT_CHAIR, rightLeg: aim([-28, 1]), hold: 0.3 }],
-    props: [chair(51)],
+    props: [chairToHold(40)],
     view: [-25, 10],
   },
   'cable-glute-kickback': {
@@ -87,7 +87,7 @@ export const GLUTES: Movements = {
       { ...AT_FRAME, rightLeg: { ...aim(34, -18), point: -15 } },
       { ...AT_FRAME, rightLeg: { ...aim(-46, -54), point: -15 }, hold: 0.2 },
     ],
-    props: [cable([52, 12, 9], ['rightAnkle'], [68, 0]), ANKLE_STRAP],
+    props: [cable([52, 12, 9], ['rightAnkle'], [68, 0]), ankleStraps(['right'])],
     view: [-25, 10],
   },
   'band-glute-kickback': {

@@ -1,8 +1,13 @@
 import { aim, type Limb, mirrored, type Pose, reach } from '../figure/pose';
-import { pullUpBar } from '../kit/furniture';
-import { ARCHED_FINGERS, PINCHED_PLATES, stool, wristDumbbells } from '../kit/pullProps';
-import { ALL_FOURS, palm, planted, SEATED, STANDING } from '../kit/stances';
-import { dumbbells, kettlebell } from '../kit/weights';
+import { PINCHED_PLATES } from '../kit/equipment/barbells';
+import { stool } from '../kit/equipment/furniture';
+import { dumbbells, kettlebell, wristDumbbells } from '../kit/equipment/handWeights';
+import { pullUpBar } from '../kit/equipment/racks';
+import { planted } from '../kit/feet';
+import { ALL_FOURS } from '../kit/floorStances';
+import { ARCHED_FINGERS, palm } from '../kit/hands';
+import { allWith } from '../kit/sequences';
+import { SEATED, STANDING } from '../kit/stances';
 import type { Movements } from '../movement';
 import { cos, ROOM, sin } from '../vector';
 
@@ -111,7 +116,7 @@ export const GRIP: Movements = {
     still: 3,
   },
   'suitcase-carry': {
-    poses: loadedWalk(crouched(58, 53)).map((pose) => ({ ...pose, rightArm: aim([0, 12]) })),
+    poses: allWith({ rightArm: aim([0, 12]) }, loadedWalk(crouched(58, 53))),
     props: [kettlebell('rightHand')],
     view: [48, 10],
     still: 3,

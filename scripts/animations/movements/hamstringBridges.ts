@@ -1,10 +1,10 @@
 import type { View } from '../drawing/camera';
 import { aim, type Limb, mirrored, type Pose, reach } from '../figure/pose';
-import { chair, STABILITY_BALL_RADIUS } from '../kit/furniture';
-import { allWith, outAndBack } from '../kit/legStances';
-import { straps } from '../kit/lines';
-import { palm } from '../kit/stances';
-import { looseBall } from '../kit/weights';
+import { ROLLING_BALL, STABILITY_BALL_RADIUS } from '../kit/equipment/balls';
+import { chair } from '../kit/equipment/furniture';
+import { straps } from '../kit/equipment/straps';
+import { palm } from '../kit/hands';
+import { allWith, andBack } from '../kit/sequences';
 import type { Movements } from '../movement';
 
 /** From low down, since the hamstrings face the floor. */
@@ -45,7 +45,7 @@ export const HAMSTRING_BRIDGES: Movements = {
       { ...bridge(23), legs: heelAt(73, 66, 85), loose: [72, STABILITY_BALL_RADIUS, 0] },
       { ...bridge(40), legs: heelAt(30, 66, 5), loose: [38, STABILITY_BALL_RADIUS, 0] },
     ],
-    props: [looseBall('stability_ball', STABILITY_BALL_RADIUS)],
+    props: [ROLLING_BALL],
     view: FROM_THE_SIDE,
   },
   'suspension-leg-curl': {
@@ -57,7 +57,7 @@ export const HAMSTRING_BRIDGES: Movements = {
     view: FROM_THE_SIDE,
   },
   'hamstring-walkout': {
-    poses: outAndBack([
+    poses: andBack([
       { ...bridge(29), legs: walkingHeel(40), hold: 0.2 },
       ...heelStep(40, 54, 40),
       ...heelStep(40, 67, 54).map(mirrored),

@@ -1,17 +1,15 @@
 import { type Limb, type Pose, swing } from '../figure/pose';
 import { skeletonOf } from '../figure/skeleton';
-import { chair, SEAT_HEIGHT, wall } from '../kit/furniture';
-import { onToes } from '../kit/pressStances';
-import { palm } from '../kit/stances';
+import { chair, wall } from '../kit/equipment/furniture';
+import { SEAT_HEIGHT } from '../kit/equipment/parts';
+import { palm } from '../kit/hands';
+import { onToes } from '../kit/leaningStances';
+import { allWith } from '../kit/sequences';
 import type { Movements } from '../movement';
 import { mix, type Vector } from '../vector';
 
 const ELBOWS_TO_FEET: Vector = [-1, 0, 0.55];
 const LONG_LEGS: Limb = { ...swing(0), point: 30 };
-
-function pressing(arms: Limb, ...poses: Pose[]): Pose[] {
-  return poses.map((pose) => ({ ...pose, arms }));
-}
 
 const HEELS_ON_WALL: Pose = { pin: 'shoulders', at: [0, 63], lean: 188, legs: LONG_LEGS };
 
@@ -42,38 +40,38 @@ const WALL_WALK: Pose[] = [
 
 export const HANDSTANDS: Movements = {
   'pike-push-up': {
-    poses: pressing(
-      palm(85, 26, 0, ELBOWS_TO_FEET),
+    poses: allWith({ arms: palm(85, 26, 0, ELBOWS_TO_FEET) }, [
       { ...onToes(22, 35), lean: 147 },
       { ...onToes(51, 58), lean: 145 },
-    ),
+    ]),
     view: [20, 10],
   },
   'incline-pike-push-up': {
-    poses: pressing(
-      palm(99, 18, SEAT_HEIGHT, [-1, 0, 1]),
+    poses: allWith({ arms: palm(99, 18, SEAT_HEIGHT, [-1, 0, 1]) }, [
       { ...onToes(8, 10), lean: 115 },
       { ...onToes(33, 34), lean: 112 },
-    ),
+    ]),
     props: [chair(115, -1)],
     view: [12, 12],
     still: 0,
   },
   'feet-elevated-pike-push-up': {
-    poses: pressing(
-      palm(94, 26, 0, ELBOWS_TO_FEET),
+    poses: allWith({ arms: palm(94, 26, 0, ELBOWS_TO_FEET) }, [
       { ...onToes(55, 80, SEAT_HEIGHT), lean: 168 },
       { ...onToes(75, 95, SEAT_HEIGHT), lean: 163 },
-    ),
+    ]),
     props: [chair(-10)],
     view: [20, 10],
     still: 0,
   },
   'wall-handstand-push-up': {
-    poses: pressing(palm(-12, 29, 0, ELBOWS_TO_FEET), HEELS_ON_WALL, {
-      ...HEELS_ON_WALL,
-      at: [0, 33],
-    }),
+    poses: allWith({ arms: palm(-12, 29, 0, ELBOWS_TO_FEET) }, [
+      HEELS_ON_WALL,
+      {
+        ...HEELS_ON_WALL,
+        at: [0, 33],
+      },
+    ]),
     props: [wall(25, 220)],
     view: [-34, 8],
   },

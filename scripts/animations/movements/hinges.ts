@@ -1,13 +1,16 @@
 import type { View } from '../drawing/camera';
 import { aim, carry, type Pose } from '../figure/pose';
-import { bandUnderFeet, onChest } from '../kit/legProps';
-import { allWith, ON_RIGHT_LEG, outAndBack } from '../kit/legStances';
-import { band } from '../kit/lines';
-import { ARMS_CROSSED, BAR_ON_BACK, HANDS_ON_HIPS, planted } from '../kit/stances';
-import { barbell, dumbbells } from '../kit/weights';
+import { band, BAND_UNDER_FEET } from '../kit/equipment/bands';
+import { barbell } from '../kit/equipment/barbells';
+import { dumbbells } from '../kit/equipment/handWeights';
+import { planted } from '../kit/feet';
+import { ARMS_CROSSED, BAR_ON_BACK, HANDS_ON_HIPS } from '../kit/hands';
+import { onChest } from '../kit/places';
+import { allWith, andBack } from '../kit/sequences';
+import { ON_RIGHT_LEG } from '../kit/stances';
 import type { Movements } from '../movement';
 
-const FROM_BEHIND: View = [-32, 10];
+const HAMSTRING_VIEW: View = [-32, 10];
 const FEET = planted(0, 12);
 
 /** Placed by the hands, so that a bar in them travels close to the legs. */
@@ -25,7 +28,7 @@ function gripping(hands: readonly [number, number], lean: number, armPitch: numb
 const LOCKOUT = gripping([12, 81.6], 0, 11);
 const PAST_THE_KNEES: Pose = { ...gripping([9, 51], 53, -3), passing: true };
 
-const ROMANIAN = outAndBack([
+const ROMANIAN = andBack([
   LOCKOUT,
   { ...gripping([10, 67], 40, -6), passing: true, seconds: 0.65 },
   { ...gripping([9, 40], 72, -7), seconds: 0.65 },
@@ -52,7 +55,7 @@ const BACK_OF_NECK = [onChest([-3, 6, -15]), onChest([-9, 5, 0]), onChest([-3, 6
 
 export const HINGES: Movements = {
   'barbell-deadlift': {
-    poses: outAndBack([
+    poses: andBack([
       { ...gripping([9, 22], 70, -6), hold: 0.25 },
       { ...PAST_THE_KNEES, seconds: 0.6 },
       { ...LOCKOUT, seconds: 0.6, hold: 0.2 },
@@ -61,7 +64,7 @@ export const HINGES: Movements = {
     view: [-40, 12],
     still: 0,
   },
-  'romanian-deadlift': { poses: ROMANIAN, props: [barbell()], view: FROM_BEHIND, still: 2 },
+  'romanian-deadlift': { poses: ROMANIAN, props: [barbell()], view: HAMSTRING_VIEW, still: 2 },
   'dumbbell-romanian-deadlift': {
     poses: ROMANIAN,
     props: [dumbbells()],
@@ -69,23 +72,23 @@ export const HINGES: Movements = {
     still: 2,
   },
   'band-deadlift': {
-    poses: outAndBack([
+    poses: andBack([
       gripping([11, 36], 62, -2),
       { ...PAST_THE_KNEES, seconds: 0.45 },
       { ...LOCKOUT, seconds: 0.65, hold: 0.2 },
     ]),
-    props: [bandUnderFeet('leftHand', 'rightHand')],
+    props: [BAND_UNDER_FEET],
     view: [-20, 10],
     still: 1,
   },
   'barbell-good-morning': {
     poses: allWith({ arms: BAR_ON_BACK }, GOOD_MORNING),
     props: [barbell()],
-    view: FROM_BEHIND,
+    view: HAMSTRING_VIEW,
   },
   'band-good-morning': {
     poses: allWith({ arms: carry([14, -6, 17], [0, -1, 0.5]) }, GOOD_MORNING),
-    props: [bandUnderFeet('leftHand', 'rightHand'), band('leftHand', ...BACK_OF_NECK, 'rightHand')],
+    props: [BAND_UNDER_FEET, band('leftHand', ...BACK_OF_NECK, 'rightHand')],
     view: [-20, 10],
   },
   'bodyweight-good-morning': {

@@ -1,12 +1,11 @@
-import { aim, type Limb, mirrored, type Pose, reach } from '../figure/pose';
+import { aim, type Pose, reach } from '../figure/pose';
+import { planted, shinDown } from '../kit/feet';
+import { ALL_FOURS, KNEES_UP } from '../kit/floorStances';
+import { bentThrough, HANDS_AT_CHEST, HANDS_ON_HIPS, palm } from '../kit/hands';
 import { hipCircle } from '../kit/jointCircles';
-import { via } from '../kit/placing';
-import { andBack, paced, stretch } from '../kit/sequences';
-import { ALL_FOURS, HANDS_AT_CHEST, HANDS_ON_HIPS, KNEES_UP, palm, planted } from '../kit/stances';
+import { alternating, andBack, stretch } from '../kit/sequences';
 import type { Movements } from '../movement';
 import type { Vector } from '../vector';
-
-const shinDown = (thigh: number): Limb => ({ ...aim(thigh, -90), point: 75 });
 
 const RIGHT_KNEE_DOWN: Pose = {
   pin: 'rightKnee',
@@ -90,7 +89,7 @@ export const HIP_STRETCHES: Movements = {
         at: [0, 44],
         lean: 70,
         leftLeg: shinDown(-26),
-        rightLeg: { ...via([22, 7, 23], [-4, 8, -6]), point: 60 },
+        rightLeg: { ...bentThrough([22, 7, 23], [-4, 8, -6]), point: 60 },
         seconds: 0.55,
       },
       {
@@ -100,7 +99,7 @@ export const HIP_STRETCHES: Movements = {
         curl: -16,
         nod: -10,
         leftLeg: shinDown(-70),
-        rightLeg: { ...via([35, 7, 30], [21, 7, -10]), point: 50 },
+        rightLeg: { ...bentThrough([35, 7, 30], [21, 7, -10]), point: 50 },
         seconds: 0.65,
       },
     ),
@@ -114,7 +113,7 @@ export const HIP_STRETCHES: Movements = {
     working: ['inner_thighs'],
   },
   '90-90-hip-switch': {
-    poses: paced(0.55, [KNEES_RAISED, KNEES_RIGHT, KNEES_RAISED, mirrored(KNEES_RIGHT)]),
+    poses: alternating(KNEES_RAISED, KNEES_RIGHT, 0.55),
     view: [70, 26],
     working: ['glutes', 'inner_thighs'],
   },
@@ -126,7 +125,7 @@ export const HIP_STRETCHES: Movements = {
         lean: 27,
         nod: -20,
         legs: SQUAT_FEET,
-        arms: { ...via([22, 46, 28], [36, 60, 3]), fingers: [0.3, 1, 0] },
+        arms: { ...bentThrough([22, 46, 28], [36, 60, 3]), fingers: [0.3, 1, 0] },
         seconds: 1,
       },
     ),

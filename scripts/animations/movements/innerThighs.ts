@@ -1,11 +1,14 @@
 import type { View } from '../drawing/camera';
 import { aim, type Pose, reach, swing } from '../figure/pose';
-import { chair } from '../kit/furniture';
-import { adductionMachine, handsBySeat } from '../kit/legMachines';
-import { movedRight } from '../kit/legProps';
-import { allWith, ARMS_FORWARD, lifted, outAndBack } from '../kit/legStances';
-import { HANDS_AT_CHEST, HANDS_ON_HIPS, palm, planted, SIDE_LYING, STANDING } from '../kit/stances';
-import { uprightDumbbell } from '../kit/weights';
+import { chair } from '../kit/equipment/furniture';
+import { uprightDumbbell } from '../kit/equipment/handWeights';
+import { kneesApart, thighMachine } from '../kit/equipment/hipMachines';
+import { lifted, planted } from '../kit/feet';
+import { SIDE_LYING } from '../kit/floorStances';
+import { ARMS_FORWARD, HANDS_AT_CHEST, HANDS_ON_HIPS, palm } from '../kit/hands';
+import { movedRight } from '../kit/relocating';
+import { allWith, andBack } from '../kit/sequences';
+import { STANDING } from '../kit/stances';
 import type { Movements } from '../movement';
 
 const FROM_THE_FRONT: View = [74, 10];
@@ -15,11 +18,6 @@ const SUMO_BOTTOM: Pose = { ...SUMO_TOP, at: [-12, 50], lean: 18, nod: -10 };
 
 const STEPPED_OUT = { leftLeg: planted(0), rightLeg: planted(0, 82, { turn: 15 }) };
 const VERY_WIDE = planted(0, 52, { turn: 28 });
-
-function kneesApart(degrees: number): Pose {
-  const legs = { ...aim([90, degrees], 0), foot: [0, degrees] as const };
-  return { at: [0, 62], lean: -14, arms: handsBySeat(62), legs };
-}
 
 const TOP_FOOT_IN_FRONT: Pose = {
   ...SIDE_LYING,
@@ -50,7 +48,7 @@ export const INNER_THIGHS: Movements = {
     view: FROM_THE_FRONT,
   },
   'lateral-lunge': {
-    poses: outAndBack(
+    poses: andBack(
       allWith({ arms: HANDS_AT_CHEST }, [
         { ...STANDING, hold: 0.15 },
         {
@@ -85,7 +83,7 @@ export const INNER_THIGHS: Movements = {
   },
   'hip-adduction-machine': {
     poses: [kneesApart(42), { ...kneesApart(3), hold: 0.2 }],
-    props: [adductionMachine(kneesApart(42))],
+    props: [thighMachine('inside')],
     view: [72, 20],
     still: 0,
   },

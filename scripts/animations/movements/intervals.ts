@@ -6,19 +6,20 @@ import {
   passingLane,
   sled,
   waveHeight,
-} from '../kit/conditioningGear';
+} from '../kit/equipment/conditioningGear';
+import { planted } from '../kit/feet';
 import { type Gait, onTheSpot, RUN, SPRINT, stride } from '../kit/gaits';
-import { relocated } from '../kit/placing';
-import { andBack, paced, twice } from '../kit/sequences';
-import { planted, STANDING } from '../kit/stances';
+import { relocated } from '../kit/relocating';
+import { allWith, alternating, andBack, paced, twice } from '../kit/sequences';
+import { STANDING } from '../kit/stances';
 import type { Movements } from '../movement';
 import { cos, sin, type Vector } from '../vector';
 
-const ARMS_DOWN = aim([0, 6], [6, 14]);
+const ARMS_LOW = aim([0, 6], [6, 14]);
 const ARMS_WIDE = aim([0, 82], [0, 104]);
 const ARMS_UP = aim([0, 163], [0, 214]);
 
-const JACK_CLOSED: Pose = { at: [-1, 90], legs: planted(0, 9, { heel: 6 }), arms: ARMS_DOWN };
+const JACK_CLOSED: Pose = { at: [-1, 90], legs: planted(0, 9, { heel: 6 }), arms: ARMS_LOW };
 const STEPPED_OUT: Pose = {
   ...STANDING,
   at: [-3, 85, -2],
@@ -32,7 +33,7 @@ const STEPPING_OUT: Pose = {
   arms: ARMS_WIDE,
   passing: true,
 };
-const STEP_JACK = [{ ...STANDING, arms: ARMS_DOWN }, STEPPING_OUT, STEPPED_OUT, STEPPING_OUT];
+const STEP_JACK = [{ ...STANDING, arms: ARMS_LOW }, STEPPING_OUT, STEPPED_OUT, STEPPING_OUT];
 
 const SKATER_LANDING: Pose = {
   at: [-16, 75, 42],
@@ -153,7 +154,7 @@ export const INTERVALS: Movements = {
     working: ['hamstrings', 'quads'],
   },
   'skater-jump': {
-    poses: paced(0.34, [SKATER_FLIGHT, SKATER_LANDING, SKATER_FLIGHT, mirrored(SKATER_LANDING)]),
+    poses: alternating(SKATER_FLIGHT, SKATER_LANDING, 0.34),
     view: [70, 10],
   },
   'lateral-shuffle': {
@@ -202,7 +203,7 @@ export const INTERVALS: Movements = {
     working: ['shoulders', 'core'],
   },
   'sled-push': {
-    poses: stride(DRIVE).map((pose) => ({ ...pose, nod: -15 })),
+    poses: allWith({ nod: -15 }, stride(DRIVE)),
     props: [sled(SLED_GRIP), passingLane(144, -80, 160)],
     view: [24, 12],
     still: 7,

@@ -1,16 +1,20 @@
 import { aim, type Pose, reach } from '../figure/pose';
-import { chair } from '../kit/furniture';
-import { handsBySeat, legExtensionMachine } from '../kit/legMachines';
-import { chairToHold, handOnChair, movedRight } from '../kit/legProps';
-import { allWith } from '../kit/legStances';
-import { ARMS_CROSSED, HANDS_ON_HIPS, KNEES_UP, planted, SEATED } from '../kit/stances';
+import { chair, chairToHold, handOnChair } from '../kit/equipment/furniture';
+import { legExtensionMachine } from '../kit/equipment/kneeMachines';
+import { handsBySeat } from '../kit/equipment/machineParts';
+import { planted, shinDown } from '../kit/feet';
+import { KNEES_UP } from '../kit/floorStances';
+import { ARMS_CROSSED, HANDS_ON_HIPS } from '../kit/hands';
+import { movedRight } from '../kit/relocating';
+import { allWith } from '../kit/sequences';
+import { SEATED } from '../kit/stances';
 import type { Movements } from '../movement';
 
 const IN_MACHINE: Pose = { at: [0, 66], lean: -12, arms: handsBySeat(66), legs: aim(90, -2) };
 const ON_CHAIR: Pose = { ...SEATED, arms: reach([6, 49, 23], [-1, 0, 0.3]), legs: planted(43, 10) };
 
 function kneelingBack(degrees: number): Pose {
-  const legs = { ...aim(degrees, -90), point: 75 };
+  const legs = shinDown(degrees);
   return {
     pin: 'rightKnee',
     at: [0, 5.5],

@@ -1,18 +1,19 @@
 import { aim, carry, type Pose, reach } from '../figure/pose';
-import {
-  gluteHamBench,
-  handsBySeat,
-  lyingCurlMachine,
-  seatedCurlMachine,
-} from '../kit/legMachines';
-import { ankleStraps, chairToHold, chockedBarbell, handOnChair, kneePad } from '../kit/legProps';
-import { allWith, outAndBack } from '../kit/legStances';
-import { anchorPost, band, cable } from '../kit/lines';
-import { ARMS_CROSSED, palm, planted, PRONE } from '../kit/stances';
+import { anchorPost, band } from '../kit/equipment/bands';
+import { chockedBarbell } from '../kit/equipment/barbells';
+import { cable } from '../kit/equipment/cables';
+import { chairToHold, handOnChair, kneePad } from '../kit/equipment/furniture';
+import { gluteHamBench, lyingCurlMachine, seatedCurlMachine } from '../kit/equipment/kneeMachines';
+import { handsBySeat } from '../kit/equipment/machineParts';
+import { ankleStraps } from '../kit/equipment/straps';
+import { planted } from '../kit/feet';
+import { PRONE } from '../kit/floorStances';
+import { ARMS_CROSSED, palm } from '../kit/hands';
+import { allWith, andBack } from '../kit/sequences';
 import type { Movements } from '../movement';
 import type { Vector } from '../vector';
 
-const ON_BENCH: Pose = {
+const ON_CURL_BENCH: Pose = {
   at: [0, 72],
   lean: 98,
   nod: -22,
@@ -44,8 +45,8 @@ function overCushion(lean: number, shin: number): Pose {
 
 export const LEG_CURLS: Movements = {
   'lying-leg-curl': {
-    poses: [ON_BENCH, { ...ON_BENCH, legs: aim(-84, -198), hold: 0.2 }],
-    props: [lyingCurlMachine(ON_BENCH)],
+    poses: [ON_CURL_BENCH, { ...ON_CURL_BENCH, legs: aim(-84, -198), hold: 0.2 }],
+    props: [lyingCurlMachine(ON_CURL_BENCH)],
     view: [-16, 22],
   },
   'seated-leg-curl': {
@@ -83,7 +84,7 @@ export const LEG_CURLS: Movements = {
     view: [-10, 34],
   },
   'glute-ham-raise': {
-    poses: outAndBack([
+    poses: andBack([
       overCushion(4, -107),
       { ...overCushion(48, -101), passing: true },
       overCushion(88, -90),

@@ -1,8 +1,12 @@
 import { aim, type Limb, mirrored, type Pose, reach, swing } from '../figure/pose';
-import { alternating, held, straightLeg, TABLETOP, thereAndBack, via } from '../kit/coreStances';
-import { chair, dipBars, flatBench, pullUpBar } from '../kit/furniture';
-import { CAPTAINS_CHAIR } from '../kit/hipAndCoreMachines';
-import { HANGING, planted, SUPINE } from '../kit/stances';
+import { flatBench } from '../kit/equipment/benches';
+import { chair } from '../kit/equipment/furniture';
+import { dipBars, pullUpBar } from '../kit/equipment/racks';
+import { CAPTAINS_CHAIR } from '../kit/equipment/trunkMachines';
+import { planted, straightLeg } from '../kit/feet';
+import { SUPINE, TABLETOP } from '../kit/floorStances';
+import { alternating, andBack, held, paced, passing } from '../kit/sequences';
+import { HANGING } from '../kit/stances';
 import type { Movements } from '../movement';
 
 const FROM_ABOVE = [14, 24] as const;
@@ -94,11 +98,8 @@ export const LEG_RAISES: Movements = {
   },
   'hanging-leg-raise': { poses: [DEAD_HANG, LEGS_LEVEL], props: [pullUpBar()], view: [36, 8] },
   'toes-to-bar': {
-    poses: thereAndBack(
-      0.6,
-      DEAD_HANG,
-      via(LEGS_LEVEL),
-      hanging([-23, 164], -80, 40, aim([177, -1])),
+    poses: andBack(
+      paced(0.6, [DEAD_HANG, passing(LEGS_LEVEL), hanging([-23, 164], -80, 40, aim([177, -1]))]),
     ),
     props: [pullUpBar()],
     view: [30, 8],

@@ -1,14 +1,17 @@
 import { aim, cycle, type Limb, type Pose, reach, swing } from '../figure/pose';
 import { skeletonOf } from '../figure/skeleton';
-import { chair } from '../kit/furniture';
+import { chair, chairToHold, handOnChair } from '../kit/equipment/furniture';
+import { planted, shinDown } from '../kit/feet';
+import { KNEES_UP } from '../kit/floorStances';
+import { HANDS_ON_HIPS } from '../kit/hands';
 import { circlingFoot } from '../kit/jointCircles';
-import { onTheLeft } from '../kit/placing';
+import { onTheLeft } from '../kit/relocating';
 import { andBack, stretch } from '../kit/sequences';
-import { HANDS_ON_HIPS, KNEES_UP, planted, SEATED, STANDING } from '../kit/stances';
+import { SEATED, STANDING } from '../kit/stances';
 import type { Movements } from '../movement';
 import { add } from '../vector';
 
-const HOLDING_CHAIR: Pose = { ...STANDING, leftArm: reach([29, 91, 15]) };
+const HOLDING_CHAIR: Pose = { ...STANDING, leftArm: handOnChair(38) };
 const HEEL_IN: Pose = {
   ...HOLDING_CHAIR,
   at: [1, 92.6, -3],
@@ -29,8 +32,8 @@ const ONE_LEG_LONG: Pose = { ...SEATED, rightLeg: planted(75, 12, { heel: -50 })
 const DANGLING = aim([0, 4], [22, -8]);
 const SOFT_KNEES: Pose = { ...STANDING, at: [-1, 91.5], arms: aim([0, 7], [6, 5]) };
 
-const CHAIR_BESIDE = onTheLeft(chair(60));
-const BESIDE_CHAIR: Pose = { ...STANDING, leftArm: reach([8, 91, 41]) };
+const CHAIR_BESIDE = onTheLeft(chairToHold(44));
+const BESIDE_CHAIR: Pose = { ...STANDING, leftArm: handOnChair(8, 44) };
 
 function legSwung(pitch: number): Pose {
   return {
@@ -43,7 +46,7 @@ function legSwung(pitch: number): Pose {
   };
 }
 
-const SPLIT_STANCE: Pose = {
+const RIGHT_HEEL_BACK: Pose = {
   at: [-19, 84],
   leftLeg: planted(12),
   rightLeg: planted(-54, 11, { turn: 0 }),
@@ -57,7 +60,7 @@ function ankleRock(thigh: number, lean: number): Pose {
     pin: 'leftKnee',
     at: [0, 5.5],
     lean,
-    leftLeg: { ...aim(thigh, -90), point: 75 },
+    leftLeg: shinDown(thigh),
     rightLeg: planted(38, 11, { turn: 2 }),
   };
   const hips = skeletonOf(pose).hips;
@@ -80,7 +83,7 @@ export const LEG_STRETCHES: Movements = {
       },
       HEEL_IN,
     ),
-    props: [chair(48)],
+    props: [chairToHold(38)],
     view: [14, 8],
     still: 2,
     working: ['quads'],
@@ -142,7 +145,7 @@ export const LEG_STRETCHES: Movements = {
     still: 2,
   },
   'standing-calf-stretch': {
-    poses: stretch(SPLIT_STANCE, { ...SPLIT_STANCE, at: [-5, 77.2], lean: 24, nod: -12 }),
+    poses: stretch(RIGHT_HEEL_BACK, { ...RIGHT_HEEL_BACK, at: [-5, 77.2], lean: 24, nod: -12 }),
     view: [-18, 8],
   },
   'ankle-circle': {

@@ -1,16 +1,13 @@
 import { aim, type Limb, mirrored, type Pose, reach, swing } from '../figure/pose';
-import { stabilityBall } from '../kit/furniture';
-import { backExtensionBench, reverseHyperMachine } from '../kit/pullMachines';
-import { rackArms } from '../kit/pullProps';
-import {
-  ALL_FOURS,
-  ARMS_CROSSED,
-  HANDS_BEHIND_HEAD,
-  planted,
-  PRONE,
-  STANDING,
-} from '../kit/stances';
-import { barbell } from '../kit/weights';
+import { stabilityBall } from '../kit/equipment/balls';
+import { barbell } from '../kit/equipment/barbells';
+import { rackArms } from '../kit/equipment/racks';
+import { backExtensionBench, reverseHyperMachine } from '../kit/equipment/trunkMachines';
+import { planted } from '../kit/feet';
+import { ALL_FOURS, PRONE } from '../kit/floorStances';
+import { ARMS_CROSSED, HANDS_BEHIND_HEAD } from '../kit/hands';
+import { alternating } from '../kit/sequences';
+import { STANDING } from '../kit/stances';
 import type { Movements } from '../movement';
 import type { Vector } from '../vector';
 
@@ -22,11 +19,8 @@ const REACHING_OUT: Pose = {
   ...ALL_FOURS,
   rightArm: armRaised(6),
   leftLeg: legRaised(0),
-  seconds: 0.8,
   hold: 0.6,
 };
-const BACK_ON_ALL_FOURS: Pose = { ...ALL_FOURS, seconds: 0.8 };
-
 const SWIMMING: Pose = {
   ...PRONE,
   curl: -18,
@@ -65,7 +59,7 @@ const OVER_BALL: Pose = {
 
 export const LOWER_BACK: Movements = {
   'bird-dog': {
-    poses: [BACK_ON_ALL_FOURS, REACHING_OUT, BACK_ON_ALL_FOURS, mirrored(REACHING_OUT)],
+    poses: alternating(ALL_FOURS, REACHING_OUT, 0.8),
     view: [12, 20],
   },
   superman: {

@@ -1,9 +1,12 @@
 import { mirrored, type Pose, reach } from '../figure/pose';
-import { box, chair } from '../kit/furniture';
-import { lowBench } from '../kit/legProps';
-import { allWith, ARMS_DOWN, lifted, lungeBottom, outAndBack, trailing } from '../kit/legStances';
-import { BAR_ON_BACK, HANDS_AT_CHEST, HANDS_ON_HIPS, planted, STANDING } from '../kit/stances';
-import { barbell, dumbbells } from '../kit/weights';
+import { barbell } from '../kit/equipment/barbells';
+import { lowBench } from '../kit/equipment/benches';
+import { box, chair } from '../kit/equipment/furniture';
+import { dumbbells } from '../kit/equipment/handWeights';
+import { lifted, planted, trailing } from '../kit/feet';
+import { ARMS_DOWN, BAR_ON_BACK, HANDS_AT_CHEST, HANDS_ON_HIPS } from '../kit/hands';
+import { allWith, andBack } from '../kit/sequences';
+import { lungeBottom, STANDING } from '../kit/stances';
 import type { Movements } from '../movement';
 
 const ON_HIPS = { arms: HANDS_ON_HIPS };
@@ -11,7 +14,7 @@ const CARRYING = { arms: ARMS_DOWN };
 const DUMBBELLS = dumbbells([1, 0, 0]);
 
 /** The top of a lunge, with the right ankle at `front`. */
-function stride(front: number): Pose {
+function lungeTop(front: number): Pose {
   return {
     ...lungeBottom(front),
     at: [front - 41, 80],
@@ -20,7 +23,7 @@ function stride(front: number): Pose {
   };
 }
 
-const REVERSE_LUNGE = outAndBack([
+const REVERSE_LUNGE = andBack([
   { ...STANDING, hold: 0.15 },
   {
     ...STANDING,
@@ -30,20 +33,20 @@ const REVERSE_LUNGE = outAndBack([
     seconds: 0.4,
     passing: true,
   },
-  { ...stride(0), at: [-36, 77], lean: 8, seconds: 0.3, passing: true },
+  { ...lungeTop(0), at: [-36, 77], lean: 8, seconds: 0.3, passing: true },
   { ...lungeBottom(0), seconds: 0.6 },
 ]);
 
-const FORWARD_LUNGE = outAndBack([
+const FORWARD_LUNGE = andBack([
   { ...STANDING, hold: 0.15 },
   { ...STANDING, at: [16, 90], rightLeg: lifted(42, 28, 0), seconds: 0.4, passing: true },
-  { ...stride(98), at: [53, 78], seconds: 0.35, passing: true },
+  { ...lungeTop(98), at: [53, 78], seconds: 0.35, passing: true },
   { ...lungeBottom(98), seconds: 0.6 },
 ]);
 
 /** The hips stay on the spot, as if the camera walked alongside. */
 const WALKING_STEP: Pose[] = [
-  { ...stride(44), at: [0, 78], seconds: 0.4, passing: true },
+  { ...lungeTop(44), at: [0, 78], seconds: 0.4, passing: true },
   { ...lungeBottom(40), seconds: 0.5 },
   {
     at: [0, 78],
@@ -76,7 +79,7 @@ function rearFootRaised(lean: number): Pose[] {
 
 /** The right foot stays on a step of this height, whose near edge is at 28. */
 function stepUp(height: number): Pose[] {
-  return outAndBack(
+  return andBack(
     allWith({ rightLeg: planted(40, 11, { on: height }) }, [
       { at: [7, 91.5], lean: 10, leftLeg: planted(0), hold: 0.15 },
       {
@@ -111,7 +114,7 @@ export const LUNGES: Movements = {
   },
   'forward-lunge': { poses: allWith(ON_HIPS, FORWARD_LUNGE), still: 3 },
   'walking-lunge': { poses: allWith(ON_HIPS, WALKING_LUNGE), view: [20, 10], still: 5 },
-  'split-squat': { poses: allWith(ON_HIPS, [stride(0), lungeBottom(0)]), view: [16, 10] },
+  'split-squat': { poses: allWith(ON_HIPS, [lungeTop(0), lungeBottom(0)]), view: [16, 10] },
   'bulgarian-split-squat': {
     poses: allWith(ON_HIPS, rearFootRaised(12)),
     props: [CHAIR_BEHIND],

@@ -1,14 +1,11 @@
 import { type Pose, reach } from '../figure/pose';
-import {
-  hackSquat,
-  HANDS_BY_SHOULDER_PADS,
-  handsBySeat,
-  legPress,
-  smithMachine,
-} from '../kit/legMachines';
-import { allWith } from '../kit/legStances';
-import { BAR_ON_BACK, planted } from '../kit/stances';
-import { barbell } from '../kit/weights';
+import { barbell } from '../kit/equipment/barbells';
+import { HANDS_BY_SHOULDER_PADS, handsBySeat } from '../kit/equipment/machineParts';
+import { smithMachine } from '../kit/equipment/racks';
+import { hackSquat, legPress } from '../kit/equipment/squatMachines';
+import { planted } from '../kit/feet';
+import { BAR_ON_BACK } from '../kit/hands';
+import { allWith } from '../kit/sequences';
 import type { Movements } from '../movement';
 import { cos, sin } from '../vector';
 
@@ -45,7 +42,7 @@ export const MACHINE_SQUATS: Movements = {
       { at: [0, 140.5], lean: 2 },
       { at: [-2, 94], lean: 22, nod: -10 },
     ]),
-    props: [smithMachine(-8.8), barbell()],
+    props: [smithMachine(-8.8, 82, 200), barbell()],
     view: [55, 10],
   },
   'leg-press': {

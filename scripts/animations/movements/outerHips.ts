@@ -1,16 +1,14 @@
 import { aim, type Limb, type Pose, reach, swing } from '../figure/pose';
-import { thereAndBack, via } from '../kit/coreStances';
-import { chair } from '../kit/furniture';
-import { ABDUCTION_MACHINE, ANKLE_STRAP, loopBand } from '../kit/hipAndCoreMachines';
-import { cable } from '../kit/lines';
-import {
-  ALL_FOURS,
-  HANDS_AT_CHEST,
-  HANDS_ON_HIPS,
-  planted,
-  SIDE_LYING,
-  STANDING,
-} from '../kit/stances';
+import { loopBand } from '../kit/equipment/bands';
+import { cable } from '../kit/equipment/cables';
+import { chairToHold, handOnChair } from '../kit/equipment/furniture';
+import { kneesApart, thighMachine } from '../kit/equipment/hipMachines';
+import { ankleStraps } from '../kit/equipment/straps';
+import { planted } from '../kit/feet';
+import { ALL_FOURS, SIDE_LYING } from '../kit/floorStances';
+import { HANDS_AT_CHEST, HANDS_ON_HIPS } from '../kit/hands';
+import { andBack, paced, passing } from '../kit/sequences';
+import { STANDING } from '../kit/stances';
 import type { Movements } from '../movement';
 
 const CLAM: Pose = {
@@ -19,7 +17,7 @@ const CLAM: Pose = {
   leftLeg: reach([-6, 13, 58], [1, -0.05, 0]),
 };
 
-const AT_CHAIR: Pose = { ...STANDING, lean: 4, arms: reach([31, 91, 14]) };
+const AT_CHAIR: Pose = { ...STANDING, lean: 4, arms: handOnChair(40) };
 
 const BESIDE_STACK: Pose = {
   ...STANDING,
@@ -29,11 +27,6 @@ const BESIDE_STACK: Pose = {
 
 function sidestep(hips: number, leftLeg: Limb, rightLeg: Limb): Pose {
   return { at: [-15, 83, hips], lean: 25, nod: -12, arms: HANDS_AT_CHEST, leftLeg, rightLeg };
-}
-
-function inMachine(apart: number): Pose {
-  const legs: Limb = { ...aim([94, apart], [4, 0]), foot: [0, apart] };
-  return { at: [0, 54], lean: -12, arms: reach([6, 54, 27]), legs };
 }
 
 const TALL: Pose = { ...STANDING, arms: HANDS_AT_CHEST };
@@ -53,43 +46,50 @@ export const OUTER_HIPS: Movements = {
   },
   'standing-side-leg-raise': {
     poses: [1, 36].map((out) => ({ ...AT_CHAIR, rightLeg: aim([0, out]) })),
-    props: [chair(50)],
+    props: [chairToHold(40)],
     view: [-66, 10],
   },
   'lateral-band-walk': {
-    poses: thereAndBack(
-      0.28,
-      sidestep(0, planted(0, 15), planted(0, 15)),
-      via(sidestep(5, planted(0, 15), planted(0, 31, { on: 7 }))),
-      sidestep(16, planted(0, 15), planted(0, 47)),
-      via(sidestep(27, planted(0, -1, { on: 7 }), planted(0, 47))),
-      sidestep(32, planted(0, -17), planted(0, 47)),
+    poses: andBack(
+      paced(0.28, [
+        sidestep(0, planted(0, 15), planted(0, 15)),
+        passing(sidestep(5, planted(0, 15), planted(0, 31, { on: 7 }))),
+        sidestep(16, planted(0, 15), planted(0, 47)),
+        passing(sidestep(27, planted(0, -1, { on: 7 }), planted(0, 47))),
+        sidestep(32, planted(0, -17), planted(0, 47)),
+      ]),
     ),
     props: [loopBand(14)],
     view: [-62, 10],
     still: 2,
   },
   'hip-abduction-machine': {
-    poses: [inMachine(1), inMachine(40)],
-    props: [ABDUCTION_MACHINE],
-    view: [48, 22],
+    poses: [kneesApart(3), { ...kneesApart(46), hold: 0.2 }],
+    props: [thighMachine('outside')],
+    view: [76, 32],
   },
   'cable-hip-abduction': {
     poses: [0, 36].map((out) => ({ ...BESIDE_STACK, rightLeg: aim([9, out]) })),
-    props: [cable([14, 12, -50], ['rightAnkle'], [12, -78]), ANKLE_STRAP],
+    props: [cable([14, 12, -50], ['rightAnkle'], [12, -78]), ankleStraps(['right'])],
     view: [-68, 10],
   },
   'curtsy-lunge': {
-    poses: thereAndBack(
-      0.6,
-      TALL,
-      via({ ...TALL, at: [-9, 86, -6], lean: 10, rightLeg: planted(-38, 0, { heel: 35, on: 7 }) }),
-      {
-        ...TALL,
-        at: [-24, 58, -10],
-        lean: 18,
-        rightLeg: planted(-72, -40, { heel: 62, turn: 15, knee: [1, -0.8, -0.1] }),
-      },
+    poses: andBack(
+      paced(0.6, [
+        TALL,
+        passing({
+          ...TALL,
+          at: [-9, 86, -6],
+          lean: 10,
+          rightLeg: planted(-38, 0, { heel: 35, on: 7 }),
+        }),
+        {
+          ...TALL,
+          at: [-24, 58, -10],
+          lean: 18,
+          rightLeg: planted(-72, -40, { heel: 62, turn: 15, knee: [1, -0.8, -0.1] }),
+        },
+      ]),
     ),
     view: [-58, 16],
     still: 2,

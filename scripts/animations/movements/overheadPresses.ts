@@ -1,11 +1,15 @@
 import { carry, type Pose, reach, type Side } from '../figure/pose';
 import type { Skeleton } from '../figure/skeleton';
-import { backedBench, chair } from '../kit/furniture';
-import { BAND_UNDER_FEET } from '../kit/pressLines';
-import { landmineInRightHand, pressMachine } from '../kit/pressMachines';
-import { reclined, SPLIT_STANCE, withArms, withRightArm } from '../kit/pressStances';
-import { HANDS_ON_HIPS, planted, STANDING } from '../kit/stances';
-import { barbell, dumbbells, kettlebell } from '../kit/weights';
+import { BAND_UNDER_FEET } from '../kit/equipment/bands';
+import { barbell, landmineInRightHand } from '../kit/equipment/barbells';
+import { backedBench } from '../kit/equipment/benches';
+import { pressMachine } from '../kit/equipment/chestAndShoulderMachines';
+import { chair } from '../kit/equipment/furniture';
+import { dumbbells, kettlebell } from '../kit/equipment/handWeights';
+import { planted } from '../kit/feet';
+import { HANDS_ON_HIPS } from '../kit/hands';
+import { andBack, paced, withArms, withRightArm } from '../kit/sequences';
+import { reclined, SPLIT_STANCE, STANDING } from '../kit/stances';
 import type { Movements } from '../movement';
 import { cos, sin, type Vector } from '../vector';
 
@@ -74,12 +78,13 @@ export const OVERHEAD_PRESSES: Movements = {
     view: [58, 8],
   },
   'arnold-press': {
-    poses: [
-      { ...reclined(0), arms: PALMS_IN },
-      { ...reclined(0), arms: HALF_TURNED, passing: true },
-      { ...reclined(0), arms: OVERHEAD },
-      { ...reclined(0), arms: HALF_TURNED, passing: true },
-    ].map((pose) => ({ ...pose, seconds: 0.7 })),
+    poses: andBack(
+      paced(0.7, [
+        { ...reclined(0), arms: PALMS_IN },
+        { ...reclined(0), arms: HALF_TURNED, passing: true },
+        { ...reclined(0), arms: OVERHEAD },
+      ]),
+    ),
     props: [chair(6), dumbbells(turningGrip)],
     view: [54, 8],
     still: 0,

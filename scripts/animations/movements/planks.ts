@@ -1,11 +1,12 @@
 import { aim, carry, type Limb, mirrored, type Pose, reach, swing } from '../figure/pose';
 import { skeletonOf } from '../figure/skeleton';
-import { alternating, held, straightLeg, thereAndBack, via } from '../kit/coreStances';
-import { STABILITY_BALL_RADIUS } from '../kit/furniture';
-import { AB_WHEEL, AB_WHEEL_RADIUS } from '../kit/hipAndCoreMachines';
-import { straps } from '../kit/lines';
-import { palm, plank, planted } from '../kit/stances';
-import { looseBall } from '../kit/weights';
+import { ROLLING_BALL, STABILITY_BALL_RADIUS } from '../kit/equipment/balls';
+import { AB_WHEEL, AB_WHEEL_RADIUS } from '../kit/equipment/conditioningGear';
+import { straps } from '../kit/equipment/straps';
+import { planted, straightLeg } from '../kit/feet';
+import { palm } from '../kit/hands';
+import { plank } from '../kit/leaningStances';
+import { alternating, andBack, held, paced, passing } from '../kit/sequences';
 import type { Movements } from '../movement';
 import { cos, sin } from '../vector';
 
@@ -25,13 +26,14 @@ function toesAt(forward: number, lifted = 0): Limb {
 /** From kneeling with the toes at `start`, one foot and then the other steps back to 0. */
 function stepBack(kneeling: Pose, straight: Pose, start: number): Pose[] {
   const stepping = toesAt(start / 2, 6);
-  return thereAndBack(
-    0.3,
-    { ...kneeling, legs: toesAt(start), hold: 0.3 },
-    via({ ...kneeling, leftLeg: toesAt(start), rightLeg: stepping }),
-    { ...kneeling, leftLeg: toesAt(start), rightLeg: toesAt(0) },
-    via({ ...kneeling, leftLeg: stepping, rightLeg: toesAt(0) }),
-    held({ ...straight, legs: toesAt(0) }),
+  return andBack(
+    paced(0.3, [
+      { ...kneeling, legs: toesAt(start), hold: 0.3 },
+      passing({ ...kneeling, leftLeg: toesAt(start), rightLeg: stepping }),
+      { ...kneeling, leftLeg: toesAt(start), rightLeg: toesAt(0) },
+      passing({ ...kneeling, leftLeg: stepping, rightLeg: toesAt(0) }),
+      held({ ...straight, legs: toesAt(0) }),
+    ]),
   );
 }
 
@@ -103,7 +105,7 @@ export const PLANKS: Movements = {
     still: 4,
   },
   'knee-plank': {
-    poses: thereAndBack(0.55, onKnees(15), via(onKnees(48)), held(onKnees(72))),
+    poses: andBack(paced(0.55, [onKnees(15), passing(onKnees(48)), held(onKnees(72))])),
     view: LOW_VIEW,
     still: 2,
   },
@@ -113,22 +115,30 @@ export const PLANKS: Movements = {
     still: 4,
   },
   'long-lever-plank': {
-    poses: thereAndBack(
-      0.4,
-      { ...FOREARM_PLANK, hold: 0.4 },
-      via({ ...FOREARM_PLANK, at: [131, 33.5], leftLeg: toesAt(-5), rightLeg: toesAt(-7, 6) }),
-      via({ ...FOREARM_PLANK, at: [124, 31], leftLeg: toesAt(-12, 6), rightLeg: toesAt(-13) }),
-      held({ ...FOREARM_PLANK, at: [118, 27.5], lean: 84, curl: 5, legs: toesAt(-20) }),
+    poses: andBack(
+      paced(0.4, [
+        { ...FOREARM_PLANK, hold: 0.4 },
+        passing({
+          ...FOREARM_PLANK,
+          at: [131, 33.5],
+          leftLeg: toesAt(-5),
+          rightLeg: toesAt(-7, 6),
+        }),
+        passing({
+          ...FOREARM_PLANK,
+          at: [124, 31],
+          leftLeg: toesAt(-12, 6),
+          rightLeg: toesAt(-13),
+        }),
+        held({ ...FOREARM_PLANK, at: [118, 27.5], lean: 84, curl: 5, legs: toesAt(-20) }),
+      ]),
     ),
     view: LOW_VIEW,
     still: 3,
   },
   'plank-shoulder-tap': { poses: alternating(WIDE_PLANK, TAP, 0.5), view: [42, 7] },
   'plank-up-down': {
-    poses: [...UP_AND_DOWN, ...UP_AND_DOWN.map(mirrored)].map((pose) => ({
-      ...pose,
-      seconds: 0.5,
-    })),
+    poses: paced(0.5, [...UP_AND_DOWN, ...UP_AND_DOWN.map(mirrored)]),
     view: [32, 8],
   },
   'bear-hold': { poses: [BEAR, held({ ...BEAR, lean: 84, seconds: 0.8 })], view: LOW_VIEW },
@@ -145,14 +155,16 @@ export const PLANKS: Movements = {
     view: [24, 18],
   },
   'ab-wheel-rollout': {
-    poses: thereAndBack(0.65, rollout(4, 63), via(rollout(36, 70)), rollout(66, 75)),
+    poses: andBack(paced(0.65, [rollout(4, 63), passing(rollout(36, 70)), rollout(66, 75)])),
     props: [AB_WHEEL],
     view: LOW_VIEW,
     still: 2,
   },
   'stability-ball-pike': {
-    poses: thereAndBack(0.6, pike(92, -90, -116), via(pike(126, -71, -110)), pike(158, -63, -99)),
-    props: [looseBall('stability_ball', STABILITY_BALL_RADIUS)],
+    poses: andBack(
+      paced(0.6, [pike(92, -90, -116), passing(pike(126, -71, -110)), pike(158, -63, -99)]),
+    ),
+    props: [ROLLING_BALL],
     view: LOW_VIEW,
     still: 2,
   },

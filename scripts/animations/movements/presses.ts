@@ -1,26 +1,23 @@
 import { aim, carry, type Pose, reach } from '../figure/pose';
-import { skeletonOf } from '../figure/skeleton';
-import { backedBench, dipBars, wall } from '../kit/furniture';
-import { straps } from '../kit/lines';
-import { BAND_AROUND_BACK, twinCables } from '../kit/pressLines';
-import { DECLINE_BENCH, pressMachine, smithRails } from '../kit/pressMachines';
-import {
-  BENCH,
-  ON_BENCH,
-  reclined,
-  SPLIT_STANCE,
-  withArms,
-  withRightArm,
-} from '../kit/pressStances';
-import { KNEES_UP, plank, STANDING } from '../kit/stances';
-import { barbell, betweenHands, dumbbells, kettlebell, looseBall } from '../kit/weights';
+import { MEDICINE_BALL, withBallInHands } from '../kit/equipment/balls';
+import { BAND_AROUND_BACK } from '../kit/equipment/bands';
+import { barbell } from '../kit/equipment/barbells';
+import { backedBench, BENCH, DECLINE_BENCH } from '../kit/equipment/benches';
+import { twinCables } from '../kit/equipment/cables';
+import { pressMachine } from '../kit/equipment/chestAndShoulderMachines';
+import { wall } from '../kit/equipment/furniture';
+import { dumbbells, kettlebell } from '../kit/equipment/handWeights';
+import { dipBars, smithMachine } from '../kit/equipment/racks';
+import { straps } from '../kit/equipment/straps';
+import { KNEES_UP } from '../kit/floorStances';
+import { plank } from '../kit/leaningStances';
+import { withArms, withRightArm } from '../kit/sequences';
+import { DECLINED, ON_BENCH, reclined, SPLIT_STANCE, STANDING } from '../kit/stances';
 import type { Movements } from '../movement';
-import { add, type Vector } from '../vector';
+import type { Vector } from '../vector';
 
 const BENCH_VIEW = [50, 18] as const;
 const INCLINE = 58;
-const DECLINED: Pose = { at: [0, 72], lean: -108, legs: aim([112, 3], [15, 0]) };
-
 /** Elbows below a hand that is placed in the room, for a figure on its back. */
 const ELBOWS_UNDER: Vector = [0.4, -1, 0.8];
 /** Elbows about 45 degrees from the ribs, for a hand that is placed against the trunk. */
@@ -38,16 +35,12 @@ const ON_DIP_BARS: Pose = {
   legs: { ...aim(-8, -80), point: 30 },
 };
 
-function holdingBall(pose: Pose): Pose {
-  return { ...pose, loose: add(betweenHands(skeletonOf(pose)), [6, 0, 0]) };
-}
-
-const BALL_AT_CHEST = holdingBall({
+const BALL_AT_CHEST = withBallInHands({
   ...SPLIT_STANCE,
   lean: 3,
   arms: { ...carry([21, -11, 13], [-0.5, -1, 0.8]), fingers: [0.6, 1, 0] },
 });
-const BALL_AT_FINGERTIPS = holdingBall({
+const BALL_AT_FINGERTIPS = withBallInHands({
   ...SPLIT_STANCE,
   arms: { ...carry([60, 7, 13], [0, -1, 0.8]), fingers: [0.6, 1, 0] },
   passing: true,
@@ -137,7 +130,7 @@ export const PRESSES: Movements = {
       reach([-40, 115, 35], ELBOWS_UNDER),
       reach([-40, 70, 35], ELBOWS_UNDER),
     ),
-    props: [BENCH, barbell(), smithRails(-40, 59)],
+    props: [BENCH, barbell(), smithMachine(-40, 59, 165)],
     view: BENCH_VIEW,
     still: 0,
   },
@@ -171,7 +164,7 @@ export const PRESSES: Movements = {
       { ...BALL_AT_FINGERTIPS, loose: [127, 141, 0], seconds: 0.2 },
       { ...BALL_AT_FINGERTIPS, seconds: 0.3 },
     ],
-    props: [looseBall('medicine_ball', 13), wall(140)],
+    props: [MEDICINE_BALL, wall(140)],
     view: [-4, 10],
     still: 2,
   },

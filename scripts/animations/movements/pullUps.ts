@@ -1,10 +1,14 @@
 import { aim, type Limb, type Pose, reach } from '../figure/pose';
 import type { Skeleton } from '../figure/skeleton';
-import { pullUpBar } from '../kit/furniture';
-import { band } from '../kit/lines';
-import { assistedPullUpMachine } from '../kit/pullMachines';
-import { BELTED_DUMBBELL, stool, underFoot } from '../kit/pullProps';
-import { HANGING, planted } from '../kit/stances';
+import { assistedPullUpMachine } from '../kit/equipment/backMachines';
+import { band } from '../kit/equipment/bands';
+import { stool } from '../kit/equipment/furniture';
+import { BELTED_DUMBBELL } from '../kit/equipment/handWeights';
+import { pullUpBar } from '../kit/equipment/racks';
+import { planted } from '../kit/feet';
+import { underFoot } from '../kit/places';
+import { allWith } from '../kit/sequences';
+import { HANGING } from '../kit/stances';
 import type { Movements } from '../movement';
 import { add, type Vector, within } from '../vector';
 
@@ -79,7 +83,7 @@ export const PULL_UPS: Movements = {
     view: [-36, 8],
   },
   'weighted-pull-up': {
-    poses: BOTH_ENDS.map((pose) => ({ ...pose, legs: { ...aim([-4, 3], [-40, -3]), point: 25 } })),
+    poses: allWith({ legs: { ...aim([-4, 3], [-40, -3]), point: 25 } }, BOTH_ENDS),
     props: [pullUpBar(), BELTED_DUMBBELL],
     view: [-25, 8],
   },

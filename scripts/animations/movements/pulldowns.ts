@@ -1,18 +1,23 @@
 import { aim, carry, type Pose, reach } from '../figure/pose';
-import { flatBench } from '../kit/furniture';
-import { anchorPost, band, cable, handleBar } from '../kit/lines';
-import { highRowMachine, PULLDOWN_SEAT } from '../kit/pullMachines';
-import { stirrupCable, WIDE_WALL } from '../kit/pullProps';
-import { CHEST_LIFTED, FROM_BEHIND, standingWith, withArms } from '../kit/pullStances';
-import { HANDS_ON_HIPS, KNEELING, planted, SEATED } from '../kit/stances';
-import { betweenHands, uprightDumbbell } from '../kit/weights';
+import { highRowMachine, PULLDOWN_SEAT } from '../kit/equipment/backMachines';
+import { anchorPost, band } from '../kit/equipment/bands';
+import { flatBench } from '../kit/equipment/benches';
+import { cable, handleBar, stirrupCable } from '../kit/equipment/cables';
+import { wall } from '../kit/equipment/furniture';
+import { uprightDumbbell } from '../kit/equipment/handWeights';
+import { planted } from '../kit/feet';
+import { CHEST_LIFTED, KNEELING } from '../kit/floorStances';
+import { HANDS_ON_HIPS } from '../kit/hands';
+import { betweenHands } from '../kit/places';
+import { withArms } from '../kit/sequences';
+import { ON_BENCH, SEATED, STANDING } from '../kit/stances';
+import { FROM_BEHIND } from '../kit/views';
 import type { Movements } from '../movement';
 import type { Vector } from '../vector';
 
 const ON_RIGHT_KNEE: Pose = { ...KNEELING, leftLeg: planted(44), leftArm: HANDS_ON_HIPS };
 const AGAINST_WALL: Pose = { at: [0, 91], legs: planted(14, 13) };
 const TIPPED_FORWARD: Pose = { at: [-12, 90], lean: 24, nod: -10, legs: planted(0, 13) };
-const ON_BENCH: Pose = { at: [0, 56], lean: -90, legs: planted(44, 22) };
 const HIGH_ANCHOR: Vector = [105, 190, 0];
 
 export const PULLDOWNS: Movements = {
@@ -41,7 +46,11 @@ export const PULLDOWNS: Movements = {
     view: [-42, 10],
   },
   'band-lat-pulldown': {
-    poses: standingWith(carry([14, 57, 32], [0, -0.4, 1]), carry([14, 1, 55], [-0.2, -1, 0.3])),
+    poses: withArms(
+      STANDING,
+      carry([14, 57, 32], [0, -0.4, 1]),
+      carry([14, 1, 55], [-0.2, -1, 0.3]),
+    ),
     props: [band('leftHand', 'rightHand')],
     view: [-58, 14],
     still: 0,
@@ -55,7 +64,7 @@ export const PULLDOWNS: Movements = {
       { ...AGAINST_WALL, arms: aim([-14, 42], [186, 22]), hold: 0.4 },
       { ...AGAINST_WALL, shrug: 3, arms: aim([6, 148], [186, 20]) },
     ],
-    props: [WIDE_WALL],
+    props: [wall(-12.5, 216, 150)],
     view: [52, 8],
     still: 0,
   },

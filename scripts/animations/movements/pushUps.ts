@@ -1,8 +1,11 @@
-import { aim, carry, type Limb, type Pose, reach, swing } from '../figure/pose';
-import { chair, SEAT_HEIGHT, wall } from '../kit/furniture';
-import { BAND_AROUND_BACK } from '../kit/pressLines';
-import { leaning, onToes, palmOnWall } from '../kit/pressStances';
-import { palm, plank } from '../kit/stances';
+import { carry, type Limb, type Pose, reach, swing } from '../figure/pose';
+import { BAND_AROUND_BACK } from '../kit/equipment/bands';
+import { chair, wall } from '../kit/equipment/furniture';
+import { SEAT_HEIGHT } from '../kit/equipment/parts';
+import { shinDown } from '../kit/feet';
+import { palm, palmOnWall } from '../kit/hands';
+import { leaning, onToes, plank } from '../kit/leaningStances';
+import { allWith } from '../kit/sequences';
 import type { Movements } from '../movement';
 
 /** Low and towards the head, from where the chest shows. */
@@ -16,7 +19,7 @@ const BOTTOM = plank(87, HANDS);
 const CHEST_DOWN: Pose = { ...plank(92, palm(124, 27, 0, [-1, 0.6, 0.9])), nod: -18 };
 
 function onKnees(lean: number): Pose {
-  const legs = { ...aim(-lean, -90), point: 75 };
+  const legs = shinDown(-lean);
   return { pin: 'rightKnee', at: [0, 5.5], lean, legs, arms: palm(76, 27) };
 }
 
@@ -79,13 +82,13 @@ export const PUSH_UPS: Movements = {
   'archer-push-up': { poses: [archer(76.7, 0), archer(87, -7.5)], view: [70, 14] },
   'one-arm-push-up': { poses: [oneArmed(70), oneArmed(85.5)], view: [40, 20], still: 0 },
   'dive-bomber-push-up': {
-    poses: [
+    poses: allWith({ arms: DIVING_HANDS }, [
       { ...onToes(41, 35), lean: 133, seconds: 0.55 },
       { ...onToes(64, 55), lean: 124, nod: -35, seconds: 0.8, passing: true },
       { ...onToes(86, 75), lean: 90, curl: -8, nod: -20, seconds: 0.5, passing: true },
       { ...onToes(87, 78), lean: 66, curl: -50, nod: -5, seconds: 0.7, hold: 0.2 },
       { ...onToes(62, 55), lean: 93, curl: -14, seconds: 0.55, passing: true },
-    ].map((pose) => ({ ...pose, arms: DIVING_HANDS })),
+    ]),
     view: [30, 8],
     still: 3,
   },

@@ -1,10 +1,18 @@
 import { aim, carry, type Limb, type Pose, reach, swing } from '../figure/pose';
-import { cable, handleBar } from '../kit/lines';
-import { inclineBenchUnder, lowRowBench, rowMachine } from '../kit/pullMachines';
-import { BAND_UNDER_FEET, stirrupCable, stool, straddledLandmine } from '../kit/pullProps';
-import { FROM_BEHIND, STAGGERED, withArms } from '../kit/pullStances';
-import { HANDS_ON_HIPS, palm, plank, planted, SEATED } from '../kit/stances';
-import { barbell, betweenHands, dumbbells, kettlebell } from '../kit/weights';
+import { lowRowBench, rowMachine } from '../kit/equipment/backMachines';
+import { BAND_UNDER_FEET } from '../kit/equipment/bands';
+import { barbell, straddledLandmine } from '../kit/equipment/barbells';
+import { inclineBenchUnder } from '../kit/equipment/benches';
+import { cable, handleBar, stirrupCable } from '../kit/equipment/cables';
+import { stool } from '../kit/equipment/furniture';
+import { dumbbells, kettlebell } from '../kit/equipment/handWeights';
+import { planted } from '../kit/feet';
+import { HANDS_ON_HIPS, palm } from '../kit/hands';
+import { plank } from '../kit/leaningStances';
+import { betweenHands } from '../kit/places';
+import { withArms } from '../kit/sequences';
+import { SEATED, STAGGERED } from '../kit/stances';
+import { FROM_BEHIND } from '../kit/views';
 import type { Movements } from '../movement';
 import { ROOM, type Vector } from '../vector';
 

@@ -1,16 +1,17 @@
 import { aim, carry, type Limb, type Pose, reach, swing } from '../figure/pose';
 import { skeletonOf } from '../figure/skeleton';
-import { band, cable } from '../kit/lines';
-import { BAND_UNDER_FEET, twinCables } from '../kit/pressLines';
-import {
-  chestSupport,
-  LATERAL_RAISE_MACHINE,
-  REVERSE_PEC_DECK,
-  wallOnRight,
-} from '../kit/pressMachines';
-import { reclined, SIDE_LYING_KNEES_BENT, withArms, withRightArm } from '../kit/pressStances';
-import { HANDS_ON_HIPS, planted, STANDING } from '../kit/stances';
-import { barbell, dumbbells } from '../kit/weights';
+import { band, BAND_UNDER_FEET } from '../kit/equipment/bands';
+import { barbell } from '../kit/equipment/barbells';
+import { inclineBenchUnder } from '../kit/equipment/benches';
+import { cable, twinCables } from '../kit/equipment/cables';
+import { LATERAL_RAISE_MACHINE, REVERSE_PEC_DECK } from '../kit/equipment/chestAndShoulderMachines';
+import { sideWall } from '../kit/equipment/furniture';
+import { dumbbells } from '../kit/equipment/handWeights';
+import { planted } from '../kit/feet';
+import { SIDE_LYING_KNEES_BENT } from '../kit/floorStances';
+import { HANDS_ON_HIPS } from '../kit/hands';
+import { withArms, withRightArm } from '../kit/sequences';
+import { reclined, STANDING } from '../kit/stances';
 import type { Movements } from '../movement';
 import { add, between, ROOM } from '../vector';
 
@@ -75,7 +76,7 @@ export const SHOULDERS: Movements = {
       { ...STANDING, rightArm: aim([0, 5], [12, 2]), seconds: 0.8 },
       { ...STANDING, rightArm: aim([0, 28], 90), seconds: 0.8, hold: 1.6 },
     ],
-    props: [wallOnRight(37)],
+    props: [sideWall(37)],
     view: [104, 8],
   },
   'self-resisted-lateral-raise': {
@@ -102,7 +103,7 @@ export const SHOULDERS: Movements = {
   },
   'incline-dumbbell-y-raise': {
     poses: withArms(CHEST_ON_INCLINE, aim([4, 8], [8, 8]), aim([128, 36], [132, 36])),
-    props: [chestSupport([8, 68], [47, 99]), dumbbells('hammer')],
+    props: [inclineBenchUnder(CHEST_ON_INCLINE), dumbbells('hammer')],
     view: [-36, 20],
   },
   'band-external-rotation': {

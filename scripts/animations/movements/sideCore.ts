@@ -1,15 +1,9 @@
 import { aim, carry, type Limb, mirrored, type Pose, reach, swing } from '../figure/pose';
-import {
-  alternating,
-  BELL_ON_FOREARM,
-  HANDS_BY_EARS,
-  held,
-  straightLeg,
-  thereAndBack,
-  via,
-} from '../kit/coreStances';
-import { HANDS_ON_HIPS, palm, planted, SUPINE } from '../kit/stances';
-import { kettlebell } from '../kit/weights';
+import { BELL_ON_FOREARM, kettlebell } from '../kit/equipment/handWeights';
+import { planted, straightLeg } from '../kit/feet';
+import { SUPINE } from '../kit/floorStances';
+import { HANDS_BY_EARS, HANDS_ON_HIPS, palm } from '../kit/hands';
+import { alternating, andBack, held, paced, passing } from '../kit/sequences';
 import type { Movements } from '../movement';
 
 const SIDE_PLANK: Pose = {
@@ -83,37 +77,54 @@ export const SIDE_CORE: Movements = {
   'russian-twist': { poses: [TWISTED, mirrored(TWISTED)], view: [48, 24], still: 0 },
   'lying-heel-reach': { poses: [HEEL_REACH, mirrored(HEEL_REACH)], view: [14, 50], still: 0 },
   'windshield-wiper': {
-    poses: alternating(via(WIPER), { ...WIPER, at: [0, 16], lean: -95, roll: 62, twist: -62 }, 0.9),
+    poses: alternating(
+      passing(WIPER),
+      { ...WIPER, at: [0, 16], lean: -95, roll: 62, twist: -62 },
+      0.9,
+    ),
     view: [-62, 34],
   },
   'turkish-get-up': {
-    poses: thereAndBack(
-      0.62,
-      { ...GET_UP, hold: 0.3 },
-      { ...GET_UP, at: [0, 13], lean: -58, tilt: -12, roll: 15, twist: 20 },
-      { ...GET_UP, at: [0, 12], lean: -22, tilt: -10, twist: 25, nod: -20 },
-      { ...GET_UP, at: [6, 43, -4], lean: -58, tilt: -20, roll: 25, twist: 25 },
-      via({
-        ...GET_UP,
-        at: [0, 55, -9],
-        lean: -42,
-        tilt: -60,
-        roll: 20,
-        twist: 10,
-        leftLeg: reach([-8, 20, 4], [1, -0.2, 0.6]),
-      }),
-      { ...GET_UP, at: [0, 56, -8], lean: -22, tilt: -66, headTurn: -50, leftLeg: shin(-40, 7, 6) },
-      via({
-        ...UPRIGHT,
-        at: [1, 54, -5],
-        lean: -10,
-        tilt: -38,
-        leftArm: aim([-22, 4], [8, 4]),
-        leftLeg: shin(-40, 7, 7),
-      }),
-      { ...UPRIGHT, at: [2, 48.5], leftLeg: shin(-40, 7, 9) },
-      via({ ...UPRIGHT, at: [28, 80], lean: 10, leftLeg: planted(-8, 11, { heel: 50, on: 11 }) }),
-      { ...UPRIGHT, at: [45, 92], leftLeg: planted(45, 14), hold: 0.3 },
+    poses: andBack(
+      paced(0.62, [
+        { ...GET_UP, hold: 0.3 },
+        { ...GET_UP, at: [0, 13], lean: -58, tilt: -12, roll: 15, twist: 20 },
+        { ...GET_UP, at: [0, 12], lean: -22, tilt: -10, twist: 25, nod: -20 },
+        { ...GET_UP, at: [6, 43, -4], lean: -58, tilt: -20, roll: 25, twist: 25 },
+        passing({
+          ...GET_UP,
+          at: [0, 55, -9],
+          lean: -42,
+          tilt: -60,
+          roll: 20,
+          twist: 10,
+          leftLeg: reach([-8, 20, 4], [1, -0.2, 0.6]),
+        }),
+        {
+          ...GET_UP,
+          at: [0, 56, -8],
+          lean: -22,
+          tilt: -66,
+          headTurn: -50,
+          leftLeg: shin(-40, 7, 6),
+        },
+        passing({
+          ...UPRIGHT,
+          at: [1, 54, -5],
+          lean: -10,
+          tilt: -38,
+          leftArm: aim([-22, 4], [8, 4]),
+          leftLeg: shin(-40, 7, 7),
+        }),
+        { ...UPRIGHT, at: [2, 48.5], leftLeg: shin(-40, 7, 9) },
+        passing({
+          ...UPRIGHT,
+          at: [28, 80],
+          lean: 10,
+          leftLeg: planted(-8, 11, { heel: 50, on: 11 }),
+        }),
+        { ...UPRIGHT, at: [45, 92], leftLeg: planted(45, 14), hold: 0.3 },
+      ]),
     ),
     props: [kettlebell('rightHand', BELL_ON_FOREARM)],
     view: [132, 18],

@@ -1,19 +1,11 @@
 import { aim, type Limb, type Pose, reach, swing } from '../figure/pose';
-import { foamRoller } from '../kit/conditioningGear';
-import { chair } from '../kit/furniture';
+import { foamRoller } from '../kit/equipment/conditioningGear';
+import { chair } from '../kit/equipment/furniture';
+import { planted } from '../kit/feet';
+import { ALL_FOURS, KNEES_UP, PRONE, SIDE_LYING } from '../kit/floorStances';
+import { ARMS_CROSSED, HANDS_BEHIND_HEAD, HANDS_ON_HIPS, palm } from '../kit/hands';
 import { paced, stretch } from '../kit/sequences';
-import {
-  ALL_FOURS,
-  ARMS_CROSSED,
-  HANDS_BEHIND_HEAD,
-  HANDS_ON_HIPS,
-  KNEES_UP,
-  palm,
-  planted,
-  PRONE,
-  SEATED,
-  SIDE_LYING,
-} from '../kit/stances';
+import { SEATED } from '../kit/stances';
 import type { Movements } from '../movement';
 
 const ON_HEELS: Pose = {

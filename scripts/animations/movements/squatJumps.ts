@@ -1,10 +1,9 @@
-import { aim, type Limb, mirrored, type Pose, reach } from '../figure/pose';
-import { box, wall } from '../kit/furniture';
-import { lifted, lungeBottom, SQUAT_TOP, UPRIGHT_SQUAT } from '../kit/legStances';
-import { planted } from '../kit/stances';
-import { looseBall } from '../kit/weights';
+import { aim, mirrored, type Pose } from '../figure/pose';
+import { handsUnderBall, MEDICINE_BALL } from '../kit/equipment/balls';
+import { box, wall } from '../kit/equipment/furniture';
+import { lifted, planted } from '../kit/feet';
+import { lungeBottom, SQUAT_TOP, UPRIGHT_SQUAT } from '../kit/stances';
 import type { Movements } from '../movement';
-import { add, type Vector } from '../vector';
 
 const RELAXED = aim([2, 8], [10, 6]);
 const SWUNG_BACK = aim([-50, 10], [-40, 8]);
@@ -74,17 +73,11 @@ const LUNGE_JUMP: Pose[] = [
   { ...mirrored(PUSHING_OFF), seconds: 0.22 },
 ];
 
-/** The ball is at this point, with a hand under each side of it. */
-function holdingBall(centre: Vector): { loose: Vector; arms: Limb } {
-  const hand = add(centre, [-7, -9, 11]);
-  return { loose: centre, arms: { ...reach(hand, [0.3, -1, 0.3]), fingers: [0.5, 1, 0.2] } };
-}
-
 const THROWING: Pose = {
   ...SQUAT_TOP,
   lean: 0,
   nod: -22,
-  ...holdingBall([34, 203, 0]),
+  ...handsUnderBall([34, 203, 0]),
   passing: true,
 };
 
@@ -200,14 +193,14 @@ export const SQUAT_JUMPS: Movements = {
   },
   'wall-ball': {
     poses: [
-      { ...UPRIGHT_SQUAT, ...holdingBall([32, 88, 0]), seconds: 0.7 },
-      { ...SQUAT_TOP, ...holdingBall([29, 146, 0]), passing: true, seconds: 0.5 },
+      { ...UPRIGHT_SQUAT, ...handsUnderBall([32, 88, 0]), seconds: 0.7 },
+      { ...SQUAT_TOP, ...handsUnderBall([29, 146, 0]), passing: true, seconds: 0.5 },
       { ...THROWING, seconds: 0.2 },
       { ...THROWING, loose: [67, 242, 0], passing: false, seconds: 0.35 },
       { ...THROWING, seconds: 0.35 },
-      { ...SQUAT_TOP, ...holdingBall([29, 146, 0]), passing: true, seconds: 0.25 },
+      { ...SQUAT_TOP, ...handsUnderBall([29, 146, 0]), passing: true, seconds: 0.25 },
     ],
-    props: [wall(80, 260), looseBall('medicine_ball', 13)],
+    props: [wall(80, 260), MEDICINE_BALL],
     view: [-14, 8],
     still: 3,
   },

@@ -1,28 +1,22 @@
 import { aim, carry, type Pose, reach, swing } from '../figure/pose';
 import type { Skeleton } from '../figure/skeleton';
-import { box, chair, STABILITY_BALL_RADIUS, wall } from '../kit/furniture';
-import { bandUnderFeet } from '../kit/legProps';
+import { ROLLING_BALL, STABILITY_BALL_RADIUS } from '../kit/equipment/balls';
+import { BAND_UNDER_FEET } from '../kit/equipment/bands';
+import { barbell } from '../kit/equipment/barbells';
+import { box, chair, wall } from '../kit/equipment/furniture';
+import { dumbbells, kettlebell, uprightDumbbell } from '../kit/equipment/handWeights';
+import { straps } from '../kit/equipment/straps';
+import { planted } from '../kit/feet';
 import {
-  allWith,
+  ARMS_CROSSED,
   ARMS_DOWN,
   ARMS_FORWARD,
+  BAR_ON_BACK,
   HANDS_AT_SHOULDERS,
-  ON_RIGHT_LEG,
-  outAndBack,
-  SQUAT_BOTTOM,
-  SQUAT_TOP,
-  UPRIGHT_SQUAT,
-} from '../kit/legStances';
-import { straps } from '../kit/lines';
-import { ARMS_CROSSED, BAR_ON_BACK, planted, STANDING } from '../kit/stances';
-import {
-  barbell,
-  betweenHands,
-  dumbbells,
-  kettlebell,
-  looseBall,
-  uprightDumbbell,
-} from '../kit/weights';
+} from '../kit/hands';
+import { betweenHands } from '../kit/places';
+import { allWith, andBack } from '../kit/sequences';
+import { ON_RIGHT_LEG, SQUAT_BOTTOM, SQUAT_TOP, STANDING, UPRIGHT_SQUAT } from '../kit/stances';
 import type { Movements } from '../movement';
 import { add, between, type Vector } from '../vector';
 
@@ -98,7 +92,7 @@ export const SQUATS: Movements = {
       SQUAT_TOP,
       { ...SQUAT_BOTTOM, lean: 30 },
     ]),
-    props: [bandUnderFeet('leftHand', 'rightHand')],
+    props: [BAND_UNDER_FEET],
     view: [42, 10],
   },
   'suspension-squat': {
@@ -115,7 +109,7 @@ export const SQUATS: Movements = {
       { ...backAgainst(82), loose: [-39, 94, 0] },
       { ...backAgainst(51), loose: [-39, 78.5, 0] },
     ]),
-    props: [wall(-39 - STABILITY_BALL_RADIUS), looseBall('stability_ball', STABILITY_BALL_RADIUS)],
+    props: [wall(-39 - STABILITY_BALL_RADIUS), ROLLING_BALL],
     view: [22, 10],
   },
   'wall-sit': {
@@ -129,7 +123,7 @@ export const SQUATS: Movements = {
     ],
   },
   'sit-to-stand': {
-    poses: outAndBack(
+    poses: andBack(
       allWith({ arms: ARMS_CROSSED, legs: planted(0, 14) }, [
         { at: [-36, 54], lean: 2, hold: 0.2 },
         { at: [-35, 54], lean: 38, nod: -15, seconds: 0.55, passing: true },
@@ -195,7 +189,7 @@ export const SQUATS: Movements = {
     view: [20, 10],
   },
   'dumbbell-thruster': {
-    poses: outAndBack([
+    poses: andBack([
       { ...UPRIGHT_SQUAT, ...RACKED, at: [-19, 44] },
       { ...SQUAT_TOP, ...RACKED, at: [-3, 88], seconds: 0.65, passing: true },
       { ...SQUAT_TOP, lean: 0, arms: carry([2, 61.5, 22], [1, 0, 0.4]), seconds: 0.5, hold: 0.2 },

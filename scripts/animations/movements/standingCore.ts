@@ -1,12 +1,16 @@
 import { aim, carry, type Pose, reach, swing } from '../figure/pose';
-import { skeletonOf } from '../figure/skeleton';
-import { alternating, BELL_ON_FOREARM, HANDS_BY_EARS, via } from '../kit/coreStances';
-import { sideWall } from '../kit/hipAndCoreMachines';
-import { anchorPost, band, cable } from '../kit/lines';
-import { planted, STANDING } from '../kit/stances';
-import { betweenHands, dumbbells, kettlebell, looseBall } from '../kit/weights';
+import { handsAroundBall, MEDICINE_BALL, MEDICINE_BALL_RADIUS } from '../kit/equipment/balls';
+import { anchorPost, band } from '../kit/equipment/bands';
+import { cable } from '../kit/equipment/cables';
+import { sideWall } from '../kit/equipment/furniture';
+import { BELL_ON_FOREARM, dumbbells, kettlebell } from '../kit/equipment/handWeights';
+import { planted } from '../kit/feet';
+import { HANDS_BY_EARS } from '../kit/hands';
+import { betweenHands } from '../kit/places';
+import { alternating, passing } from '../kit/sequences';
+import { STANDING } from '../kit/stances';
 import type { Movements } from '../movement';
-import { along, type Vector } from '../vector';
+import type { Vector } from '../vector';
 
 const BRACED: Pose = { at: [-3, 89], lean: 4, legs: planted(0, 22, { turn: 10 }) };
 const WOUND_UP: Pose = { ...BRACED, at: [-8, 84, 7], lean: 14, turn: -20, twist: -40 };
@@ -32,22 +36,9 @@ const WINDMILL: Pose = {
   leftLeg: planted(3, 24, { turn: 45 }),
 };
 
-const BALL_RADIUS = 13;
-const MEDICINE_BALL = looseBall('medicine_ball', BALL_RADIUS);
-
-/** The ball is at `loose`, with a hand on each side of it. */
-function holding(pose: Pose, loose: Vector): Pose {
-  const { right } = skeletonOf(pose).chest;
-  const hand = (side: number): Vector => {
-    const [x, y, z] = along(loose, right, (BALL_RADIUS + 2) * side);
-    return [x, y, z * side];
-  };
-  return { ...pose, loose, leftArm: reach(hand(-1)), rightArm: reach(hand(1)) };
-}
-
-const LANDED: Vector = [40, BALL_RADIUS, 0];
+const LANDED: Vector = [40, MEDICINE_BALL_RADIUS, 0];
 const UNWOUND: Pose = { ...BRACED, at: [0, 88, -6], turn: 42, twist: 30, rightLeg: PIVOTED };
-const RELEASE = holding(UNWOUND, [22, 126, -58]);
+const RELEASE = handsAroundBall(UNWOUND, [22, 126, -58]);
 
 export const STANDING_CORE: Movements = {
   'standing-knee-to-elbow': {
@@ -113,15 +104,21 @@ export const STANDING_CORE: Movements = {
   },
   'medicine-ball-slam': {
     poses: [
-      via({ ...holding(BRACED, [36, 112, 0]), seconds: 0.6 }),
-      via({ ...holding(BRACED, [44, 168, 0]), seconds: 0.3 }),
+      passing({ ...handsAroundBall(BRACED, [36, 112, 0]), seconds: 0.6 }),
+      passing({ ...handsAroundBall(BRACED, [44, 168, 0]), seconds: 0.3 }),
       {
-        ...holding({ at: [3, 96], lean: -4, legs: planted(0, 22, { heel: 22 }) }, [6, 205, 0]),
+        ...handsAroundBall(
+          { at: [3, 96], lean: -4, legs: planted(0, 22, { heel: 22 }) },
+          [6, 205, 0],
+        ),
         seconds: 0.35,
       },
-      via({ ...holding({ ...BRACED, lean: 12, curl: 10 }, [62, 150, 0]), seconds: 0.22 }),
-      via({
-        ...holding({ ...BRACED, at: [-20, 76], lean: 42, curl: 20 }, [50, 66, 0]),
+      passing({
+        ...handsAroundBall({ ...BRACED, lean: 12, curl: 10 }, [62, 150, 0]),
+        seconds: 0.22,
+      }),
+      passing({
+        ...handsAroundBall({ ...BRACED, at: [-20, 76], lean: 42, curl: 20 }, [50, 66, 0]),
         seconds: 0.16,
       }),
       {
@@ -134,7 +131,10 @@ export const STANDING_CORE: Movements = {
         seconds: 0.12,
         hold: 0.2,
       },
-      { ...holding({ ...BRACED, at: [-24, 42], lean: 62, nod: -15 }, LANDED), seconds: 0.5 },
+      {
+        ...handsAroundBall({ ...BRACED, at: [-24, 42], lean: 62, nod: -15 }, LANDED),
+        seconds: 0.5,
+      },
     ],
     props: [MEDICINE_BALL],
     view: [36, 8],
@@ -142,14 +142,14 @@ export const STANDING_CORE: Movements = {
   },
   'medicine-ball-rotational-throw': {
     poses: [
-      { ...holding(WOUND_UP, [16, 92, 40]), seconds: 0.5, hold: 0.2 },
-      via({ ...holding(BRACED, [40, 108, 0]), seconds: 0.28 }),
-      via({ ...RELEASE, seconds: 0.16 }),
-      via({ ...RELEASE, loose: [20, 134, -107], seconds: 0.16 }),
-      via({ ...holding(UNWOUND, [24, 118, -52]), seconds: 0.3 }),
-      via({ ...holding(BRACED, [38, 106, 0]), seconds: 0.4 }),
+      { ...handsAroundBall(WOUND_UP, [16, 92, 40]), seconds: 0.5, hold: 0.2 },
+      passing({ ...handsAroundBall(BRACED, [40, 108, 0]), seconds: 0.28 }),
+      passing({ ...RELEASE, seconds: 0.16 }),
+      passing({ ...RELEASE, loose: [20, 134, -107], seconds: 0.16 }),
+      passing({ ...handsAroundBall(UNWOUND, [24, 118, -52]), seconds: 0.3 }),
+      passing({ ...handsAroundBall(BRACED, [38, 106, 0]), seconds: 0.4 }),
     ],
-    props: [MEDICINE_BALL, sideWall(120)],
+    props: [MEDICINE_BALL, sideWall(-120)],
     view: [68, 10],
     still: 2,
   },

@@ -1,10 +1,11 @@
 import { carry, mirrored, type Pose, reach, swing } from '../figure/pose';
-import { treadmill } from '../kit/cardioMachines';
-import { passingLane } from '../kit/conditioningGear';
-import { chair } from '../kit/furniture';
+import { treadmill } from '../kit/equipment/cardioMachines';
+import { passingLane } from '../kit/equipment/conditioningGear';
+import { chair } from '../kit/equipment/furniture';
+import { planted } from '../kit/feet';
 import { type Gait, type Ground, onTheSpot, RUN, stride, WALK } from '../kit/gaits';
-import { paced, twice } from '../kit/sequences';
-import { planted, SEATED } from '../kit/stances';
+import { alternating, paced, twice } from '../kit/sequences';
+import { SEATED } from '../kit/stances';
 import type { Movements } from '../movement';
 
 const FLAT_BELT: Ground = { height: 16, incline: 0 };
@@ -75,8 +76,6 @@ const SEATED_PUNCH: Pose = {
 const SEATED_TALL: Pose = { ...SEATED, arms: reach([2, 49, 23], [-1, 0, 0.4]) };
 const SEATED_KNEE_UP: Pose = { ...SEATED_TALL, rightLeg: planted(44, 13, { on: 24, heel: 10 }) };
 
-const bothWays = (rest: Pose, pose: Pose): Pose[] => [rest, pose, rest, mirrored(pose)];
-
 export const STEADY_CARDIO: Movements = {
   'brisk-walk': {
     poses: stride({ ...WALK, seconds: 1, arms: [30, 70] }),
@@ -142,12 +141,12 @@ export const STEADY_CARDIO: Movements = {
     still: 4,
   },
   'seated-boxing': {
-    poses: paced(0.36, bothWays(SEATED_GUARD, SEATED_PUNCH)),
+    poses: alternating(SEATED_GUARD, SEATED_PUNCH, 0.36),
     props: [chair(-10)],
     view: [22, 12],
   },
   'seated-march': {
-    poses: paced(0.42, bothWays(SEATED_TALL, SEATED_KNEE_UP)),
+    poses: alternating(SEATED_TALL, SEATED_KNEE_UP, 0.42),
     props: [chair(-6)],
     working: ['quads', 'hip_flexors'],
   },

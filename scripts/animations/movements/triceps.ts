@@ -1,26 +1,26 @@
 import { aim, carry, type Limb, type Pose, reach, swing } from '../figure/pose';
 import { skeletonOf } from '../figure/skeleton';
-import { chair, SEAT_HEIGHT, wall } from '../kit/furniture';
-import { anchorPost, band, cable, handleBar, straps } from '../kit/lines';
-import { ropeCable } from '../kit/pressLines';
-import { pressMachine, tricepsMachine } from '../kit/pressMachines';
-import {
-  BENCH,
-  leaning,
-  ON_BENCH,
-  palmOnWall,
-  reclined,
-  SIDE_LYING_KNEES_BENT,
-  SPLIT_STANCE,
-  withArms,
-  withRightArm,
-} from '../kit/pressStances';
-import { KNEES_UP, palm, plank, planted, STANDING } from '../kit/stances';
-import { barbell, betweenHands, dumbbells, uprightDumbbell } from '../kit/weights';
+import { tricepsMachine } from '../kit/equipment/armMachines';
+import { anchorPost, band } from '../kit/equipment/bands';
+import { barbell } from '../kit/equipment/barbells';
+import { BENCH } from '../kit/equipment/benches';
+import { cable, handleBar, ropeCable } from '../kit/equipment/cables';
+import { pressMachine } from '../kit/equipment/chestAndShoulderMachines';
+import { chair, wall } from '../kit/equipment/furniture';
+import { dumbbells, uprightDumbbell } from '../kit/equipment/handWeights';
+import { SEAT_HEIGHT } from '../kit/equipment/parts';
+import { straps } from '../kit/equipment/straps';
+import { planted } from '../kit/feet';
+import { KNEES_UP, SIDE_LYING_KNEES_BENT } from '../kit/floorStances';
+import { palm, palmOnWall } from '../kit/hands';
+import { leaning, plank } from '../kit/leaningStances';
+import { betweenHands } from '../kit/places';
+import { withArms, withRightArm } from '../kit/sequences';
+import { ON_BENCH, reclined, SPLIT_STANCE, STANDING } from '../kit/stances';
 import type { Movements } from '../movement';
 import type { Vector } from '../vector';
 
-const FROM_BEHIND = [-12, 8] as const;
+const TRICEPS_VIEW = [-12, 8] as const;
 const ELBOWS_BACK: Vector = [-1, 0, 0.15];
 
 const OVER_THE_HANDLE: Pose = { at: [-6, 91.5], lean: 12, legs: planted(0, 13) };
@@ -66,7 +66,7 @@ export const TRICEPS: Movements = {
   'cable-triceps-pushdown': {
     poses: withArms(OVER_THE_HANDLE, aim([0, 4], [118, -10]), aim([8, 2], [14, -10])),
     props: [cable([44, 195, 0], [betweenHands], [68, 0]), handleBar()],
-    view: FROM_BEHIND,
+    view: TRICEPS_VIEW,
     still: 0,
   },
   'overhead-cable-triceps-extension': {
@@ -114,7 +114,7 @@ export const TRICEPS: Movements = {
   'band-triceps-pushdown': {
     poses: withArms({ ...OVER_THE_HANDLE, lean: 7 }, aim([2, 4], [112, -16]), aim([6, 4], [10, 2])),
     props: [anchorPost(BAND_ANCHOR), band('leftHand', BAND_ANCHOR, 'rightHand')],
-    view: FROM_BEHIND,
+    view: TRICEPS_VIEW,
   },
   'suspension-triceps-extension': {
     poses: [plank(28, swing(113, 116)), plank(45, swing([120, 2], [238, -2]))],

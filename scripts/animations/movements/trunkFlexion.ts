@@ -1,9 +1,14 @@
 import { aim, carry, type Pose, reach } from '../figure/pose';
-import { HANDS_BY_EARS, held, straightLeg, thereAndBack, via } from '../kit/coreStances';
-import { chair, stabilityBall } from '../kit/furniture';
-import { CRUNCH_MACHINE, DECLINE_BENCH } from '../kit/hipAndCoreMachines';
-import { cable } from '../kit/lines';
-import { ARMS_CROSSED, KNEES_UP, planted, SEATED, SUPINE } from '../kit/stances';
+import { stabilityBall } from '../kit/equipment/balls';
+import { DECLINE_BENCH } from '../kit/equipment/benches';
+import { cable } from '../kit/equipment/cables';
+import { chair } from '../kit/equipment/furniture';
+import { CRUNCH_MACHINE } from '../kit/equipment/trunkMachines';
+import { planted, shinDown, straightLeg } from '../kit/feet';
+import { KNEES_UP, SUPINE } from '../kit/floorStances';
+import { ARMS_CROSSED, HANDS_BY_EARS } from '../kit/hands';
+import { andBack, held, paced, passing } from '../kit/sequences';
+import { DECLINED, SEATED } from '../kit/stances';
 import type { Movements } from '../movement';
 
 const FROM_ABOVE = [16, 24] as const;
@@ -16,11 +21,11 @@ const CURL_UP: Pose = {
   arms: reach([-15, 4, 9], [0, 0, 1]),
 };
 const LEGS_UP: Pose = { ...SUPINE, legs: aim([176, -1]), arms: aim([172, -3]) };
-const DECLINED: Pose = { at: [0, 66], lean: -110, legs: aim(118, 25), arms: ARMS_CROSSED };
+const HEAD_DOWN: Pose = { ...DECLINED, arms: ARMS_CROSSED };
 const ON_BALL: Pose = { at: [26, 60], lean: -62, legs: planted(72, 18), arms: HANDS_BY_EARS };
 const UNDER_PULLEY: Pose = {
   at: [-8, 47.7],
-  legs: { ...aim(11, -90), point: 75 },
+  legs: shinDown(11),
   arms: carry([9, 20, 11], [1, -0.5, 0.15]),
 };
 const IN_MACHINE: Pose = { ...SEATED, arms: carry([24, -3, 17], [0, -1, 0.8]) };
@@ -29,11 +34,17 @@ const HANDS_ON_WAIST: Pose = { ...SEATED, arms: carry([3, -33, 17], [-0.6, 0, 1]
 export const TRUNK_FLEXION: Movements = {
   crunch: { poses: [CRUNCH, { ...CRUNCH, curl: 42, nod: 8, hold: 0.2 }], view: FROM_ABOVE },
   'sit-up': {
-    poses: thereAndBack(0.65, SIT_UP, via({ ...SIT_UP, lean: -76, curl: 42, nod: 10 }), {
-      ...SIT_UP,
-      lean: -22,
-      curl: 34,
-    }),
+    poses: andBack(
+      paced(0.65, [
+        SIT_UP,
+        passing({ ...SIT_UP, lean: -76, curl: 42, nod: 10 }),
+        {
+          ...SIT_UP,
+          lean: -22,
+          curl: 34,
+        },
+      ]),
+    ),
     view: [22, 18],
     still: 2,
   },
@@ -53,11 +64,17 @@ export const TRUNK_FLEXION: Movements = {
     view: [4, 18],
   },
   'decline-sit-up': {
-    poses: thereAndBack(0.7, DECLINED, via({ ...DECLINED, lean: -88, curl: 42 }), {
-      ...DECLINED,
-      lean: -22,
-      curl: 28,
-    }),
+    poses: andBack(
+      paced(0.7, [
+        HEAD_DOWN,
+        passing({ ...HEAD_DOWN, lean: -88, curl: 42 }),
+        {
+          ...HEAD_DOWN,
+          lean: -22,
+          curl: 28,
+        },
+      ]),
+    ),
     props: [DECLINE_BENCH],
     view: [16, 16],
   },

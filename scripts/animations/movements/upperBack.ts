@@ -1,16 +1,14 @@
 import { aim, carry, type Limb, type Pose } from '../figure/pose';
-import { anchorPost, band } from '../kit/lines';
-import { ropeCable, SUSPENSION_STRAPS } from '../kit/pullProps';
-import {
-  CHEST_LIFTED,
-  onHeels,
-  OVER_THE_BACK,
-  STAGGERED,
-  standingWith,
-  withArms,
-} from '../kit/pullStances';
-import { PRONE, STANDING } from '../kit/stances';
-import { barbell, dumbbells } from '../kit/weights';
+import { anchorPost, band } from '../kit/equipment/bands';
+import { barbell } from '../kit/equipment/barbells';
+import { ropeCable } from '../kit/equipment/cables';
+import { dumbbells } from '../kit/equipment/handWeights';
+import { SUSPENSION_STRAPS } from '../kit/equipment/straps';
+import { CHEST_LIFTED, PRONE } from '../kit/floorStances';
+import { onHeels } from '../kit/leaningStances';
+import { withArms } from '../kit/sequences';
+import { STAGGERED, STANDING } from '../kit/stances';
+import { OVER_THE_BACK } from '../kit/views';
 import type { Movement, Movements } from '../movement';
 import { ROOM, type Vector } from '../vector';
 
@@ -50,7 +48,7 @@ export const UPPER_BACK: Movements = {
     still: 2,
   },
   'band-pull-apart': {
-    poses: standingWith(aim([84, 2]), aim([90, 73])),
+    poses: withArms(STANDING, aim([84, 2]), aim([90, 73])),
     props: [band('leftHand', 'rightHand')],
     view: [-48, 40],
   },
@@ -60,7 +58,7 @@ export const UPPER_BACK: Movements = {
     view: [-42, 14],
   },
   'band-face-pull': {
-    poses: standingWith(REACHING, carry([8, 24, 32], [-0.2, -0.2, 1])),
+    poses: withArms(STANDING, REACHING, carry([8, 24, 32], [-0.2, -0.2, 1])),
     props: [anchorPost(EYE_LEVEL), band('leftHand', EYE_LEVEL, 'rightHand')],
     view: [-42, 14],
   },

@@ -1,8 +1,8 @@
 import { carry, cycle, type Pose, swing } from '../figure/pose';
-import { chair, wall } from '../kit/furniture';
+import { band } from '../kit/equipment/bands';
+import { chair, sideWall } from '../kit/equipment/furniture';
+import { bentThrough } from '../kit/hands';
 import { shoulderRoll } from '../kit/jointCircles';
-import { band } from '../kit/lines';
-import { onTheLeft, via } from '../kit/placing';
 import { andBack, paced, stretch } from '../kit/sequences';
 import { SEATED, STANDING } from '../kit/stances';
 import type { Movements } from '../movement';
@@ -10,7 +10,7 @@ import { cos, sin } from '../vector';
 
 const FOREARM_ON_WALL: Pose = {
   ...STANDING,
-  leftArm: { ...via([-8, 140, 45], [-8, 173, 45]), fingers: [0, 1, 0] },
+  leftArm: { ...bentThrough([-8, 140, 45], [-8, 173, 45]), fingers: [0, 1, 0] },
 };
 
 const ELBOWS_BACK = [-1, 0, 0.6] as const;
@@ -39,7 +39,7 @@ export const UPPER_STRETCHES: Movements = {
       { ...FOREARM_ON_WALL, at: [0, 92.6, 2], turn: 12 },
       { ...FOREARM_ON_WALL, at: [1, 92.4, -5], turn: -20, twist: -20, headTurn: -30 },
     ),
-    props: [onTheLeft(wall(49))],
+    props: [sideWall(-49)],
     view: [72, 8],
     working: ['chest'],
   },

@@ -1,20 +1,18 @@
-import { ball, block, line, type Paint, type Solid, tube } from '../drawing/solids';
-import { type Limb, reach } from '../figure/pose';
-import type { Skeleton } from '../figure/skeleton';
-import type { Prop } from '../movement';
-import { add, cos, minus, ROOM, rotate, sin, type Vector, within } from '../vector';
-import { backedBench, frame, pad, post, type Spot } from './furniture';
-import { type Ground, heightOf } from './gaits';
-import { betweenHands, BOTH } from './weights';
+import { ball, block, line, type Paint, type Solid, tube } from '../../drawing/solids';
+import { type Limb, reach, SIDES } from '../../figure/pose';
+import type { Skeleton } from '../../figure/skeleton';
+import type { Prop } from '../../movement';
+import { add, cos, minus, ROOM, rotate, sin, type Vector, within } from '../../vector';
+import { type Ground, heightOf } from '../gaits';
+import { betweenHands } from '../places';
+import { backedSeat } from './benches';
+import { bothSides, frame, pad, post, type Spot } from './parts';
 
 const machine = (fixed: Solid[], moving?: Prop['moving']): Prop => ({
   is: 'cardio_machine',
   fixed,
   moving,
 });
-
-const bothSides = (out: number, part: (right: number) => Solid[]): Solid[] =>
-  [-out, out].flatMap(part);
 
 function wheel([x, y]: Spot, radius: number, width: number, paint: Paint = 'padding'): Solid[] {
   return [
@@ -70,7 +68,7 @@ export function pedalling(crank: Spot, degrees: number, toesDown: number): Limb 
 }
 
 function pedals(crank: Spot, figure: Skeleton): Solid[] {
-  return BOTH.flatMap((name) => {
+  return SIDES.flatMap((name) => {
     const { foot, leg, side } = figure[name];
     const pedal = add(leg.end, within(foot, ANKLE_TO_PEDAL));
     const arm: Vector[] = [[...crank, 7 * side], [pedal[0], pedal[1], 7 * side], pedal];
@@ -144,7 +142,7 @@ export const RECUMBENT_CRANK: Spot = [76, 37];
 export function recumbentBike(recline: number): Prop {
   return machine(
     [
-      ...(backedBench(recline).fixed ?? []),
+      ...backedSeat(recline),
       ...bothSides(26, (z) => frame([0, 38, 0], [0, 40, z], [14, 52, z])),
       ...beam([-36, 4], [104, 4], [98, 92]),
       ...post([104, 4]),
@@ -161,28 +159,30 @@ export function elliptical(): Prop {
     [50, 104],
     [-62, 28],
   ];
-  return machine(
-    [
-      ...beam([-62, 4], [76, 4], pivot, [58, 138]),
-      ...post([-62, 4]),
-      ...post([76, 4]),
-      ...wheel(flywheel, 25, 14),
-      display([60, 146]),
-    ],
-    (figure) => [
-      ...swingingHandles(pivot, figure),
-      ...BOTH.flatMap((name) => {
-        const { leg, side } = figure[name];
-        const pedal = add(leg.end, [6, -9.5, 0]);
-        const crank: Vector = [flywheel[0] + leg.end[0] * 0.7, pedal[1] + 3, pedal[2]];
-        const hinge: Vector = [pedal[0] + 38, pedal[1] + 4, 26 * side];
-        return [
-          block(pedal, [34, 3, 15], 'iron'),
-          ...line([crank, add(pedal, [0, -3, 0]), hinge, [...pivot, 26 * side]], 1.9, 'iron'),
-        ];
-      }),
-    ],
-  );
+  const pedalArms = (figure: Skeleton): Solid[] =>
+    SIDES.flatMap((name) => {
+      const { leg, side } = figure[name];
+      const pedal = add(leg.end, [6, -9.5, 0]);
+      const crank: Vector = [flywheel[0] + leg.end[0] * 0.7, pedal[1] + 3, pedal[2]];
+      const hinge: Vector = [pedal[0] + 38, pedal[1] + 4, 26 * side];
+      return [
+        block(pedal, [34, 3, 15], 'iron'),
+        ...line([crank, add(pedal, [0, -3, 0]), hinge, [...pivot, 26 * side]], 1.9, 'iron'),
+      ];
+    });
+  return {
+    ...machine(
+      [
+        ...beam([-62, 4], [76, 4], pivot, [58, 138]),
+        ...post([-62, 4]),
+        ...post([76, 4]),
+        ...wheel(flywheel, 25, 14),
+        display([60, 146]),
+      ],
+      (figure) => swingingHandles(pivot, figure),
+    ),
+    bearing: pedalArms,
+  };
 }
 
 export const STAIR = { run: 28, rise: 17, height: 42, landing: 0.625 };
@@ -261,7 +261,7 @@ export const ARM_CRANK: Spot = [42, 95];
 export function armErgometer(recline: number): Prop {
   return machine(
     [
-      ...(backedBench(recline).fixed ?? []),
+      ...backedSeat(recline),
       ...beam([-24, 4], [76, 4], [72, 88], ARM_CRANK),
       ...post([76, 4]),
       ...wheel(ARM_CRANK, 10, 10),

@@ -1,15 +1,12 @@
-import { type Limb, type Pose, reach } from '../figure/pose';
-import { palm, planted } from './stances';
+import { type Pose, reach } from '../figure/pose';
+import { planted, tiptoe } from './feet';
+import { palm } from './hands';
 
 /** The poses here lead into each other: the feet start at 0, and the hands stay at this place. */
-export const HANDS_FORWARD = 40;
+const HANDS_FORWARD = 40;
 const HANDS = palm(HANDS_FORWARD, 26);
 
 export const FEET_BACK = -103;
-
-export function onToes(forward: number, lift = 0, out = 10): Limb {
-  return planted(forward, out, { heel: 72, on: lift, turn: 0 });
-}
 
 /** Halfway between standing and `CROUCH`. */
 export const SQUATTING_DOWN: Pose = {
@@ -34,13 +31,14 @@ export const CROUCH: Pose = {
 export const HIGH_PLANK: Pose = {
   at: [-8.5, 46.5],
   lean: 71,
-  legs: onToes(FEET_BACK),
+  legs: tiptoe(FEET_BACK),
   arms: HANDS,
 };
+
 export const LOW_PLANK: Pose = { ...HIGH_PLANK, at: [-3, 21.5], lean: 87, nod: -10 };
 
 /** The left foot is still between the hands. */
-export const RIGHT_FOOT_BACK: Pose = {
+const RIGHT_FOOT_BACK: Pose = {
   ...HIGH_PLANK,
   at: [-12, 49],
   lean: 78,
@@ -51,7 +49,7 @@ const STEPPING: Pose = { ...HIGH_PLANK, at: [-12, 58], lean: 89, passing: true }
 
 /** The way between `CROUCH` and `HIGH_PLANK`, one foot at a time. */
 export const STEPS_BACK: Pose[] = [
-  { ...STEPPING, leftLeg: CROUCH.legs, rightLeg: onToes(-56, 9) },
+  { ...STEPPING, leftLeg: CROUCH.legs, rightLeg: tiptoe(-56, 9) },
   RIGHT_FOOT_BACK,
-  { ...STEPPING, at: [-12, 55], lean: 85, leftLeg: onToes(-56, 9) },
+  { ...STEPPING, at: [-12, 55], lean: 85, leftLeg: tiptoe(-56, 9) },
 ];

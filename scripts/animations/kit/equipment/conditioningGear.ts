@@ -1,8 +1,9 @@
-import { block, line, type Solid, tube } from '../drawing/solids';
-import type { Prop } from '../movement';
-import { add, along, between, cos, minus, mix, sin, type Vector } from '../vector';
-import { frame } from './furniture';
-import { betweenHands, BOTH } from './weights';
+import { block, line, type Solid, tube } from '../../drawing/solids';
+import { SIDES } from '../../figure/pose';
+import type { Prop } from '../../movement';
+import { add, along, between, cos, minus, mix, ROOM, sin, type Vector } from '../../vector';
+import { betweenHands } from '../places';
+import { frame } from './parts';
 
 const shares = (count: number): number[] =>
   Array.from({ length: count + 1 }, (_, step) => step / count);
@@ -55,7 +56,7 @@ export function battleRopes(waves: number): Prop {
     is: 'battle_ropes',
     fixed: [tube([anchor[0], 0, 0], [anchor[0], 34, 0], 5, 'steel')],
     moving: (figure, time) =>
-      BOTH.flatMap((side) => {
+      SIDES.flatMap((side) => {
         const hand = figure[`${side}Hand`];
         const phase = 360 * waves * time + (side === 'left' ? 180 : 0);
         const points = shares(26).map((share): Vector => {
@@ -96,3 +97,15 @@ export function foamRoller(radius: number): Prop {
     ],
   };
 }
+
+export const AB_WHEEL_RADIUS = 10;
+
+export const AB_WHEEL: Prop = {
+  is: 'ab_wheel',
+  moving: (figure) => {
+    const hub = betweenHands(figure);
+    const disc = (radius: number, half: number, paint: Solid['paint']): Solid =>
+      tube(along(hub, ROOM.right, -half), along(hub, ROOM.right, half), radius, paint);
+    return [disc(AB_WHEEL_RADIUS, 3, 'iron'), disc(6, 3.5, 'rubber'), disc(1.6, 18, 'iron')];
+  },
+};

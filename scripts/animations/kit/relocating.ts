@@ -1,11 +1,6 @@
-import { type Limb, type Pose, reach } from '../figure/pose';
+import type { Limb, Pose } from '../figure/pose';
 import type { Prop } from '../movement';
-import { add, minus, ROOM, rotate, type Vector, within } from '../vector';
-
-/** Puts the hand or ankle at `end`, with the elbow or knee as near to `middle` as it can be. */
-export function via(middle: Vector, end: Vector): Limb {
-  return reach(end, minus(middle, end));
-}
+import { add, ROOM, rotate, type Vector, within } from '../vector';
 
 /** The pose turned to its left and then moved forward. Limbs set with `aim` do not turn. */
 export function relocated(pose: Pose, turn: number, forward: number): Pose {
@@ -46,4 +41,10 @@ export function onTheLeft({ fixed = [] }: Prop): Prop {
       spokes: [within(axes, a), within(axes, b), within(axes, c)],
     })),
   };
+}
+
+/** Moves a prop that stands still to the right of the room's middle line. */
+export function movedRight(prop: Prop, by: number): Prop {
+  const fixed = prop.fixed?.map((solid) => ({ ...solid, centre: add(solid.centre, [0, 0, by]) }));
+  return { ...prop, fixed };
 }
