@@ -9,7 +9,7 @@ import { onHeels } from '../kit/leaningStances';
 import { underThigh } from '../kit/places';
 import { traced, TRACED_PEAK } from '../kit/sequences';
 import { SEATED } from '../kit/stances';
-import { FROM_BEHIND, OVER_THE_BACK } from '../kit/views';
+import { FROM_BEHIND, OVER_THE_BACK, UPPER_BODY } from '../kit/views';
 import type { Movements } from '../movement';
 import { mix, type Vector } from '../vector';
 
@@ -100,5 +100,6 @@ export const BODYWEIGHT_ROWS: Movements = {
     ],
     props: [stool()],
     view: FROM_BEHIND,
+    closeUp: UPPER_BODY,
   },
 };

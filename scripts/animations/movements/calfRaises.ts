@@ -8,6 +8,7 @@ import { lifted, onStepEdge, planted } from '../kit/feet';
 import { ARMS_CROSSED, ARMS_DOWN, HANDS_ON_HIPS } from '../kit/hands';
 import { allWith } from '../kit/sequences';
 import { STANDING } from '../kit/stances';
+import { LOWER_BODY } from '../kit/views';
 import type { Movements } from '../movement';
 
 const CALF_VIEW: View = [-28, 8];
@@ -44,6 +45,7 @@ export const CALF_RAISES: Movements = {
     ]),
     props: [chairToHold(38)],
     view: CALF_VIEW,
+    side: 'right',
   },
   'bent-knee-calf-raise': {
     poses: allWith({ arms: HANDS_ON_HIPS, lean: 14 }, [
@@ -65,6 +67,7 @@ export const CALF_RAISES: Movements = {
     props: [wall(-12)],
     view: [26, 8],
     working: ['shins'],
+    closeUp: LOWER_BODY,
   },
   'pogo-hop': {
     poses: allWith({ arms: aim([-8, 10], [75, 0]) }, [

@@ -15,6 +15,7 @@ import { onHeels } from '../kit/leaningStances';
 import { betweenHands, underThigh } from '../kit/places';
 import { traced, TRACED_PEAK, withArms } from '../kit/sequences';
 import { SEATED, STAGGERED, STANDING } from '../kit/stances';
+import { UPPER_BODY } from '../kit/views';
 import type { Movements } from '../movement';
 import { add, along, between, mix, ROOM, times, type Vector, within } from '../vector';
 
@@ -67,11 +68,11 @@ function legCurledUp(share: number): Pose {
 const BEHIND_LOWER_THIGH: Vector = [30, 19, 3];
 const CURLED_ON_SIDE: Pose = {
   ...SIDE_LYING,
-  curl: 22,
+  curl: 10,
   rightLeg: swing([108, 0], [10, -4]),
-  leftLeg: swing([104, 6], [10, -4]),
+  leftLeg: swing([70, -2], [-10, -6]),
   rightArm: reach(BEHIND_LOWER_THIGH, [1, -0.8, 0.4]),
-  leftArm: swing([6, 2], [16, -4]),
+  leftArm: HANDS_ON_HIPS,
 };
 
 export const CURLS: Movements = {
@@ -96,6 +97,7 @@ export const CURLS: Movements = {
     poses: withArms(ELBOW_IN_THIGH, aim([-2, -8], [6, -14]), aim([-2, -8], [128, -32])),
     props: [stool(), dumbbells([0.4, 0, 1], ['right'])],
     view: [62, 8],
+    side: 'right',
   },
   'preacher-curl': {
     poses: [AT_PREACHER_PAD, { ...AT_PREACHER_PAD, arms: aim(52, 176) }],
@@ -117,6 +119,7 @@ export const CURLS: Movements = {
     ),
     props: stirrupCable([-80, 14, 26]),
     view: [22, 10],
+    side: 'right',
   },
   'band-curl': { poses: CURL, props: [BAND_UNDER_FEET] },
   'kettlebell-horn-curl': {
@@ -128,25 +131,33 @@ export const CURLS: Movements = {
     props: [SUSPENSION_STRAPS],
     view: [28, 10],
   },
-  'self-resisted-curl': { poses: traced(wristHeldDown), view: [42, 10], still: TRACED_PEAK / 2 },
+  'self-resisted-curl': {
+    poses: traced(wristHeldDown),
+    view: [42, 10],
+    still: TRACED_PEAK / 2,
+    side: 'right',
+    closeUp: UPPER_BODY,
+  },
   'leg-resisted-curl': {
     poses: traced(legCurledUp),
     props: [stool()],
     view: [62, 12],
     still: TRACED_PEAK,
+    side: 'right',
   },
   'side-lying-biceps-lift': {
     poses: [
       CURLED_ON_SIDE,
       {
         ...CURLED_ON_SIDE,
-        curl: 42,
+        curl: 20,
         sideBend: -36,
         headTilt: 0,
         rightArm: reach(BEHIND_LOWER_THIGH, [0.25, -1, 0.3]),
         hold: 0.3,
       },
     ],
-    view: [72, 24],
+    view: [108, 26],
+    side: 'right',
   },
 };

@@ -139,7 +139,6 @@ export const ERGOMETERS: Movements = {
     props: [rower()],
     view: [-18, 14],
     still: 2,
-    working: ['back', 'quads'],
   },
   'ski-ergometer': {
     poses: [

@@ -7,6 +7,7 @@ import { ARMS_CROSSED, HANDS_ON_HIPS, palm } from '../kit/hands';
 import { circlingFoot, hipCircle, shoulderRoll } from '../kit/jointCircles';
 import { andBack, enteredIn, paced } from '../kit/sequences';
 import { SEATED, STANDING } from '../kit/stances';
+import { UPPER_BODY } from '../kit/views';
 import type { Movements } from '../movement';
 import { cos, sin } from '../vector';
 
@@ -135,7 +136,6 @@ export const FLOWS: Movements = {
     poses: andBack(paced(0.18, INCHWORM)),
     view: [18, 8],
     still: 6,
-    working: ['core', 'hamstrings'],
   },
   'sun-salutation': { poses: SUN_SALUTATION, view: [18, 8], still: 0 },
   'standing-joint-circles': {
@@ -148,7 +148,6 @@ export const FLOWS: Movements = {
     ].flatMap((circle) => enteredIn(0.45, circle)),
     view: [48, 8],
     still: 108,
-    working: ['shoulders', 'forearms', 'glutes', 'calves'],
   },
   'floor-hip-mobility-flow': {
     poses: paced(0.7, [
@@ -185,5 +184,6 @@ export const FLOWS: Movements = {
     ],
     props: [chair()],
     view: [24, 8],
+    closeUp: UPPER_BODY,
   },
 };

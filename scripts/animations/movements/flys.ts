@@ -8,6 +8,7 @@ import { straps } from '../kit/equipment/straps';
 import { plank } from '../kit/leaningStances';
 import { withArms } from '../kit/sequences';
 import { ON_BENCH, reclined, SPLIT_STANCE, STANDING } from '../kit/stances';
+import { UPPER_BODY } from '../kit/views';
 import type { Movements } from '../movement';
 import type { Vector } from '../vector';
 
@@ -69,5 +70,6 @@ export const FLYS: Movements = {
       },
     ],
     view: [76, 12],
+    closeUp: UPPER_BODY,
   },
 };

@@ -47,27 +47,28 @@ const BANDED: Pose = { at: [-2, 92.6], lean: 14, legs: planted(0), arms: HANDS_O
 
 export const GLUTES: Movements = {
   'glute-bridge': bridge({}),
-  'single-leg-glute-bridge': bridge({ leftLeg: aim([205, 2], [95, 2]) }),
+  'single-leg-glute-bridge': { ...bridge({ leftLeg: aim([205, 2], [95, 2]) }), side: 'right' },
   'glute-bridge-march': {
     poses: alternating(BRIDGE_UP, { ...BRIDGE_UP, rightLeg: aim([185, 1], [100, 1]) }, 0.6),
     view: [14, 10],
   },
   'frog-pump': {
     ...bridge({
-      legs: { ...reach([42, 8, 6], [0, 0.7, 1]), foot: [0, 8] },
+      legs: { ...reach([36, 8, 4.5], [0, 0.45, 1]), foot: [0, 0] },
       seconds: 0.7,
       hold: 0,
     }),
-    view: [44, 14],
+    view: [-32, 30],
   },
   'dumbbell-glute-bridge': {
     ...bridge({ arms: carry([16, -43, 17], [-0.3, 0, 1]) }, [DUMBBELL_ON_HIPS]),
     view: [-22, 16],
   },
   'bodyweight-hip-thrust': thrust({ arms: ARMS_CROSSED }, [FIRM_SEAT]),
-  'single-leg-hip-thrust': thrust({ arms: ARMS_CROSSED, leftLeg: carry([42, -40, 10]) }, [
-    FIRM_SEAT,
-  ]),
+  'single-leg-hip-thrust': {
+    ...thrust({ arms: ARMS_CROSSED, leftLeg: carry([42, -40, 10]) }, [FIRM_SEAT]),
+    side: 'right',
+  },
   'barbell-hip-thrust': {
     ...thrust({ arms: carry([14, -48, 30], [-0.3, 0, 1]) }, [crossBench(-57), barbell(), BAR_PAD]),
     view: [36, 10],
@@ -76,11 +77,13 @@ export const GLUTES: Movements = {
   'donkey-kick': {
     poses: [ALL_FOURS, { ...ALL_FOURS, rightLeg: aim(-88, -176), hold: 0.2 }],
     view: [-25, 16],
+    side: 'right',
   },
   'standing-hip-extension': {
     poses: [AT_CHAIR, { ...AT_CHAIR, rightLeg: aim([-28, 1]), hold: 0.3 }],
     props: [chairToHold(40)],
     view: [-25, 10],
+    side: 'right',
   },
   'cable-glute-kickback': {
     poses: [
@@ -89,6 +92,7 @@ export const GLUTES: Movements = {
     ],
     props: [cable([52, 12, 9], ['rightAnkle'], [68, 0]), ankleStraps(['right'])],
     view: [-25, 10],
+    side: 'right',
   },
   'band-glute-kickback': {
     poses: [
@@ -97,5 +101,6 @@ export const GLUTES: Movements = {
     ],
     props: [loopBand(6)],
     view: [-18, 10],
+    side: 'right',
   },
 };

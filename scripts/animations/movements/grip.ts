@@ -8,7 +8,7 @@ import { ALL_FOURS } from '../kit/floorStances';
 import { ARCHED_FINGERS, palm } from '../kit/hands';
 import { allWith } from '../kit/sequences';
 import { SEATED, STANDING } from '../kit/stances';
-import type { Movements } from '../movement';
+import type { CloseUp, Movements } from '../movement';
 import { cos, ROOM, sin } from '../vector';
 
 /** The forearms lie on the thighs, and the hands are some degrees above level. */
@@ -16,6 +16,8 @@ function wristsAt(degrees: number): Pose {
   const arms: Limb = { ...aim([-22, -6], [88, 10]), fingers: [cos(degrees), sin(degrees), 0] };
   return { ...SEATED, lean: 38, nod: -8, legs: planted(42, 24, { turn: 16 }), arms, seconds: 0.9 };
 }
+
+const FOREARMS: CloseUp = { joints: ['rightElbow', 'leftFingers', 'rightFingers'], margin: 19 };
 
 const AT_SIDES = aim([0, 10]);
 const TALL: Pose = { ...STANDING, arms: AT_SIDES };
@@ -67,13 +69,15 @@ export const GRIP: Movements = {
   'dumbbell-wrist-curl': {
     poses: [wristsAt(-55), wristsAt(60)],
     props: [stool(), wristDumbbells(1)],
-    view: [44, 18],
+    view: [24, 16],
+    closeUp: FOREARMS,
   },
   'dumbbell-wrist-extension': {
     poses: [wristsAt(-50), wristsAt(45)],
     props: [stool(), wristDumbbells(-1)],
-    view: [44, 18],
+    view: [24, 16],
     still: 0,
+    closeUp: FOREARMS,
   },
   'plate-pinch': {
     poses: [crouched(68, 50), { ...TALL, hold: 1.8 }],
@@ -101,6 +105,7 @@ export const GRIP: Movements = {
       { ...ALL_FOURS, lean: 63, arms: { ...palm(51, 19, 7.5), fingers: [8, -7.5, 0] }, hold: 0.3 },
     ],
     view: [22, 10],
+    closeUp: { joints: ['head', 'waist', 'rightFingers'], margin: 18 },
   },
   'fingertip-plank': {
     poses: [

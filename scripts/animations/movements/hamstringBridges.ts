@@ -72,5 +72,6 @@ export const HAMSTRING_BRIDGES: Movements = {
     poses: allWith({ leftLeg: aim(172, 160) }, HEELS_ON_SEAT),
     props: [SEAT],
     view: FROM_THE_SIDE,
+    side: 'right',
   },
 };

@@ -95,11 +95,12 @@ export const HINGES: Movements = {
     poses: allWith({ arms: ARMS_CROSSED }, GOOD_MORNING),
     view: [-20, 10],
   },
-  'single-leg-romanian-deadlift': { poses: [BALANCED, TIPPED], view: [-20, 10] },
+  'single-leg-romanian-deadlift': { poses: [BALANCED, TIPPED], view: [-20, 10], side: 'right' },
   'single-leg-dumbbell-deadlift': {
     poses: allWith({ rightArm: HANDS_ON_HIPS }, [{ ...BALANCED, arms: aim([14, 4]) }, TIPPED]),
     props: [dumbbells('across', ['left'])],
     view: [-20, 10],
+    side: 'right',
   },
   'kickstand-hip-hinge': {
     poses: allWith({ rightLeg: planted(0, 9), leftLeg: planted(-40, 11, { heel: 44 }) }, [
@@ -107,5 +108,6 @@ export const HINGES: Movements = {
       { ...UPRIGHT, at: [-25, 87], lean: 72, nod: -12, arms: aim([-12, -3]), seconds: 1.3 },
     ]),
     view: [-18, 10],
+    side: 'right',
   },
 };

@@ -62,6 +62,7 @@ export const HIP_STRETCHES: Movements = {
     }),
     view: [26, 8],
     working: ['hip_flexors', 'quads'],
+    side: 'right',
   },
   'figure-four-stretch': {
     poses: stretch(
@@ -79,7 +80,7 @@ export const HIP_STRETCHES: Movements = {
       },
     ),
     view: [42, 34],
-    working: ['glutes'],
+    side: 'right',
   },
   'pigeon-pose': {
     poses: stretch(
@@ -105,17 +106,15 @@ export const HIP_STRETCHES: Movements = {
     ),
     view: [48, 24],
     still: 2,
-    working: ['glutes'],
+    side: 'right',
   },
   'butterfly-stretch': {
     poses: stretch(solesTogether([0, 1, 0.75], 14), solesTogether([0, 0.25, 1], 8)),
     view: [72, 20],
-    working: ['inner_thighs'],
   },
   '90-90-hip-switch': {
     poses: alternating(KNEES_RAISED, KNEES_RIGHT, 0.55),
     view: [70, 26],
-    working: ['glutes', 'inner_thighs'],
   },
   'deep-squat-hold': {
     poses: stretch(
@@ -129,8 +128,7 @@ export const HIP_STRETCHES: Movements = {
         seconds: 1,
       },
     ),
-    view: [70, 10],
-    working: ['glutes', 'inner_thighs', 'quads'],
+    view: [38, 10],
   },
   'standing-hip-circle': {
     poses: andBack(hipCircle(1.4, 18)),

@@ -90,6 +90,7 @@ export const INNER_THIGHS: Movements = {
   'side-lying-inner-thigh-lift': {
     poses: [TOP_FOOT_IN_FRONT, { ...TOP_FOOT_IN_FRONT, rightLeg: swing([0, -29]), hold: 0.2 }],
     view: [108, 30],
+    side: 'right',
   },
   'copenhagen-plank': {
     poses: [
@@ -98,5 +99,6 @@ export const INNER_THIGHS: Movements = {
     ],
     props: [movedRight(chair(), -94)],
     view: [68, 14],
+    side: 'left',
   },
 };

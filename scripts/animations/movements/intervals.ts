@@ -151,7 +151,6 @@ export const INTERVALS: Movements = {
     ),
     view: [-15, 8],
     still: 6,
-    working: ['hamstrings', 'quads'],
   },
   'skater-jump': {
     poses: alternating(SKATER_FLIGHT, SKATER_LANDING, 0.34),
@@ -184,7 +183,6 @@ export const INTERVALS: Movements = {
     props: [jumpRope()],
     view: [55, 8],
     still: 0,
-    working: ['calves', 'quads'],
   },
   'battle-rope-waves': {
     poses: twice(
@@ -200,7 +198,6 @@ export const INTERVALS: Movements = {
     props: [battleRopes(2)],
     view: [30, 12],
     still: 6,
-    working: ['shoulders', 'core'],
   },
   'sled-push': {
     poses: allWith({ nod: -15 }, stride(DRIVE)),

@@ -38,6 +38,7 @@ export const KNEE_EXTENSIONS: Movements = {
     ],
     props: [chair(5)],
     view: [28, 16],
+    side: 'right',
   },
   'sissy-squat': {
     poses: allWith({ leftArm: handOnChair(16, 40), rightArm: HANDS_ON_HIPS }, [
@@ -63,5 +64,6 @@ export const KNEE_EXTENSIONS: Movements = {
       { ...KNEES_UP, rightLeg: aim(136), hold: 0.2 },
     ],
     view: [14, 24],
+    side: 'right',
   },
 };

@@ -58,11 +58,13 @@ export const LEG_CURLS: Movements = {
     poses: allWith({ arms: reach([58, 126, 17], [0, -1, 0.3]) }, STANDING_CURL),
     props: [cable([44, 12, 9], ['rightAnkle'], [60, 0]), ankleStraps(['right'])],
     view: [-24, 10],
+    side: 'right',
   },
   'standing-hamstring-curl': {
     poses: allWith({ arms: handOnChair(42) }, STANDING_CURL),
     props: [chairToHold(42)],
     view: [-24, 10],
+    side: 'right',
   },
   'band-leg-curl': {
     poses: [

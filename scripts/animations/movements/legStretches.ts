@@ -86,7 +86,7 @@ export const LEG_STRETCHES: Movements = {
     props: [chairToHold(38)],
     view: [14, 8],
     still: 2,
-    working: ['quads'],
+    side: 'right',
   },
   'supine-hamstring-stretch': {
     poses: stretch(
@@ -94,7 +94,7 @@ export const LEG_STRETCHES: Movements = {
       { ...HOLDING_THIGH, rightLeg: aim(196, 188) },
     ),
     view: [32, 18],
-    working: ['hamstrings'],
+    side: 'right',
   },
   'seated-hamstring-stretch': {
     poses: stretch(
@@ -109,7 +109,7 @@ export const LEG_STRETCHES: Movements = {
     ),
     props: [chair(-15)],
     view: [-8, 6],
-    working: ['hamstrings'],
+    side: 'right',
   },
   'standing-forward-fold': {
     poses: [
@@ -135,18 +135,19 @@ export const LEG_STRETCHES: Movements = {
         passing: true,
       },
     ],
-    view: [-22, 8],
-    working: ['hamstrings'],
+    view: [-10, 8],
   },
   'leg-swing': {
     poses: [35, -22, 70, -38].map(legSwung),
     props: [CHAIR_BESIDE],
     view: [24, 8],
     still: 2,
+    side: 'right',
   },
   'standing-calf-stretch': {
     poses: stretch(RIGHT_HEEL_BACK, { ...RIGHT_HEEL_BACK, at: [-5, 77.2], lean: 24, nod: -12 }),
     view: [-18, 8],
+    side: 'right',
   },
   'ankle-circle': {
     poses: andBack(
@@ -159,8 +160,14 @@ export const LEG_STRETCHES: Movements = {
     view: [30, 10],
     still: 12,
     working: ['calves', 'shins'],
+    side: 'right',
+    closeUp: { joints: ['rightKnee', 'rightToe', 'leftToe'], margin: 13 },
   },
-  'half-kneeling-ankle-rock': { poses: [ankleRock(6, 6), ankleRock(-24, 14)], view: [-10, 8] },
+  'half-kneeling-ankle-rock': {
+    poses: [ankleRock(6, 6), ankleRock(-24, 14)],
+    view: [-10, 8],
+    side: 'right',
+  },
   'single-leg-balance': {
     poses: stretch(
       { ...STANDING, arms: aim([0, 8], [8, 8]) },
@@ -175,5 +182,6 @@ export const LEG_STRETCHES: Movements = {
     props: [CHAIR_BESIDE],
     view: [28, 8],
     working: ['calves', 'shins'],
+    side: 'right',
   },
 };

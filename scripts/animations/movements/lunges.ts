@@ -125,6 +125,7 @@ export const LUNGES: Movements = {
     props: [lowBench(46, 32)],
     view: [22, 12],
     still: 0,
+    side: 'right',
   },
   'dumbbell-reverse-lunge': {
     poses: allWith(CARRYING, REVERSE_LUNGE),
@@ -147,6 +148,7 @@ export const LUNGES: Movements = {
     props: [box(28, 70, 45), DUMBBELLS],
     view: [22, 12],
     still: 0,
+    side: 'right',
   },
   'barbell-reverse-lunge': {
     poses: allWith({ arms: BAR_ON_BACK }, REVERSE_LUNGE),

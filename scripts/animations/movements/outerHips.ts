@@ -35,19 +35,23 @@ export const OUTER_HIPS: Movements = {
   'side-lying-leg-raise': {
     poses: [SIDE_LYING, { ...SIDE_LYING, leftLeg: swing([0, 48]) }],
     view: [-78, 20],
+    side: 'left',
   },
   clamshell: {
     poses: [CLAM, { ...CLAM, leftLeg: reach([-6, 13, 58], [0.55, 1, 0]) }],
-    view: [-146, 18],
+    view: [-106, 26],
+    side: 'left',
   },
   'fire-hydrant': {
     poses: [ALL_FOURS, { ...ALL_FOURS, rightLeg: { ...aim([0, 80], [-90, 4]), point: 50 } }],
-    view: [-68, 14],
+    view: [-104, 18],
+    side: 'right',
   },
   'standing-side-leg-raise': {
     poses: [1, 36].map((out) => ({ ...AT_CHAIR, rightLeg: aim([0, out]) })),
     props: [chairToHold(40)],
     view: [-66, 10],
+    side: 'right',
   },
   'lateral-band-walk': {
     poses: andBack(
@@ -66,12 +70,13 @@ export const OUTER_HIPS: Movements = {
   'hip-abduction-machine': {
     poses: [kneesApart(3), { ...kneesApart(46), hold: 0.2 }],
     props: [thighMachine('outside')],
-    view: [76, 32],
+    view: [64, 34],
   },
   'cable-hip-abduction': {
     poses: [0, 36].map((out) => ({ ...BESIDE_STACK, rightLeg: aim([9, out]) })),
     props: [cable([14, 12, -50], ['rightAnkle'], [12, -78]), ankleStraps(['right'])],
     view: [-68, 10],
+    side: 'right',
   },
   'curtsy-lunge': {
     poses: andBack(

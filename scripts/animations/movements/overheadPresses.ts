@@ -106,6 +106,7 @@ export const OVERHEAD_PRESSES: Movements = {
     ),
     props: [kettlebell('rightHand', [-0.3, -0.65, 0.7])],
     view: [64, 8],
+    side: 'right',
   },
   'landmine-press': {
     poses: withRightArm(
@@ -115,6 +116,7 @@ export const OVERHEAD_PRESSES: Movements = {
     ),
     props: [landmineInRightHand([192, 5, 16])],
     view: [22, 10],
+    side: 'right',
   },
   'band-overhead-press': {
     poses: withArms(STANDING, AT_SHOULDERS, carry([6, 60.5, 29], [0.4, -0.3, 1])),

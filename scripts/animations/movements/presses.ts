@@ -105,6 +105,7 @@ export const PRESSES: Movements = {
     poses: withRightArm({ ...KNEES_UP, leftArm: aim([80, 40]) }, ELBOWS_ON_FLOOR, OVER_CHEST),
     props: [kettlebell('rightHand', [-0.5, -0.7, 0.55])],
     view: [18, 26],
+    side: 'right',
   },
   'machine-chest-press': {
     poses: withArms(

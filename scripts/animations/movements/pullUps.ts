@@ -9,6 +9,7 @@ import { planted } from '../kit/feet';
 import { underFoot } from '../kit/places';
 import { allWith } from '../kit/sequences';
 import { HANGING } from '../kit/stances';
+import { UPPER_BODY } from '../kit/views';
 import type { Movements } from '../movement';
 import { add, type Vector, within } from '../vector';
 
@@ -122,5 +123,6 @@ export const PULL_UPS: Movements = {
     ],
     props: [pullUpBar()],
     view: [-62, 8],
+    closeUp: UPPER_BODY,
   },
 };

@@ -36,6 +36,7 @@ export const PULLDOWNS: Movements = {
     ],
     props: stirrupCable([82, 188, 19]),
     view: FROM_BEHIND,
+    side: 'right',
   },
   'machine-high-row': {
     poses: [
@@ -67,6 +68,7 @@ export const PULLDOWNS: Movements = {
     props: [wall(-12.5, 216, 150)],
     view: [52, 8],
     still: 0,
+    working: ['back', 'traps', 'shoulders'],
   },
   'straight-arm-pulldown': {
     poses: withArms(TIPPED_FORWARD, aim([108, 2], [114, 2]), aim([3, 2], [9, 2])),

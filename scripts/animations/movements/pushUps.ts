@@ -80,7 +80,12 @@ export const PUSH_UPS: Movements = {
     still: 2,
   },
   'archer-push-up': { poses: [archer(76.7, 0), archer(87, -7.5)], view: [70, 14] },
-  'one-arm-push-up': { poses: [oneArmed(70), oneArmed(85.5)], view: [40, 20], still: 0 },
+  'one-arm-push-up': {
+    poses: [oneArmed(70), oneArmed(85.5)],
+    view: [40, 20],
+    still: 0,
+    side: 'right',
+  },
   'dive-bomber-push-up': {
     poses: allWith({ arms: DIVING_HANDS }, [
       { ...onToes(41, 35), lean: 133, seconds: 0.55 },

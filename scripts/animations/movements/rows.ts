@@ -88,6 +88,7 @@ export const ROWS: Movements = {
     poses: row(BRACED_ON_SEAT, reach([19, 41, 22], ELBOW_UP), reach([-9, 80, 25], ELBOW_UP)),
     props: [stool(42, -24), dumbbells(ROOM.forward, ['right'])],
     view: [-14, 20],
+    side: 'right',
   },
   'bent-over-dumbbell-row': {
     poses: hangingRow(HINGED, 3),
@@ -106,11 +107,13 @@ export const ROWS: Movements = {
     ],
     props: [dumbbells(ROOM.forward)],
     view: [24, 24],
+    side: 'right',
   },
   'kettlebell-row': {
     poses: row(BRACED_ON_THIGH, reach([30, 33, 17], ELBOW_UP), reach([2, 72, 26], ELBOW_UP)),
     props: [kettlebell('rightHand')],
     view: [14, 20],
+    side: 'right',
   },
   'seated-cable-row': {
     poses: [
@@ -128,6 +131,7 @@ export const ROWS: Movements = {
     ).map((pose, index) => ({ ...pose, twist: index === 0 ? 10 : -6 })),
     props: stirrupCable([105, 122, 18]),
     view: FROM_BEHIND,
+    side: 'right',
   },
   'machine-row': {
     poses: row(AT_CHEST_PAD, reach([65, 90, 25], ELBOW_BACK), reach([15, 88, 27], ELBOW_BACK)),

@@ -12,6 +12,7 @@ import { SIDE_LYING_KNEES_BENT } from '../kit/floorStances';
 import { HANDS_ON_HIPS } from '../kit/hands';
 import { withArms, withRightArm } from '../kit/sequences';
 import { reclined, STANDING } from '../kit/stances';
+import { UPPER_BODY } from '../kit/views';
 import type { Movements } from '../movement';
 import { add, between, ROOM } from '../vector';
 
@@ -46,6 +47,7 @@ export const SHOULDERS: Movements = {
     ),
     props: [cable([24, 14, -58], ['rightHand'], [24, -80])],
     view: [78, 8],
+    side: 'right',
   },
   'machine-lateral-raise': {
     poses: withArms(reclined(0), aim([0, 10], 90), aim([0, 86], 90)),
@@ -78,10 +80,14 @@ export const SHOULDERS: Movements = {
     ],
     props: [sideWall(37)],
     view: [104, 8],
+    side: 'right',
+    closeUp: UPPER_BODY,
   },
   'self-resisted-lateral-raise': {
     poses: [resisted(aim([20, 8], [88, -42])), resisted(aim([62, 64], [70, -34]))],
     view: [84, 14],
+    side: 'right',
+    closeUp: UPPER_BODY,
   },
   'dumbbell-reverse-fly': {
     poses: withArms(HINGED, aim([0, 2], [0, -14]), aim([0, 92], [0, 72])),
@@ -110,6 +116,7 @@ export const SHOULDERS: Movements = {
     poses: withArms(STANDING, aim([2, 4], [90, -10]), aim([2, 4], [90, 62])),
     props: [band('leftHand', 'rightHand')],
     view: [68, 16],
+    closeUp: UPPER_BODY,
   },
   'side-lying-external-rotation': {
     poses: [-42, 72].map((out) => ({
@@ -119,5 +126,6 @@ export const SHOULDERS: Movements = {
     })),
     props: [dumbbells(({ chest }) => chest.up, ['left'])],
     view: [66, 18],
+    side: 'left',
   },
 };

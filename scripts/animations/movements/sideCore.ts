@@ -62,16 +62,18 @@ const UPRIGHT: Pose = { ...GET_UP, lean: 0, leftArm: aim([0, 22]) };
 export const SIDE_CORE: Movements = {
   'side-plank': {
     poses: [HIP_DOWN, held(SIDE_PLANK)],
-    view: [62, 22],
+    view: [72, 4],
     working: ['obliques'],
+    side: 'right',
   },
   'side-plank-hip-lift': {
     poses: [
       { ...HIP_DOWN, at: [0, 34, 4], tilt: 76, sideBend: -24, leftArm: ARM_UP },
       { ...SIDE_PLANK, at: [0, 34, -7], tilt: 71, sideBend: 17, leftArm: ARM_UP },
     ],
-    view: [62, 22],
+    view: [72, 4],
     working: ['obliques'],
+    side: 'right',
   },
   'bicycle-crunch': { poses: [BICYCLE, mirrored(BICYCLE)], view: [20, 28], still: 0 },
   'russian-twist': { poses: [TWISTED, mirrored(TWISTED)], view: [48, 24], still: 0 },

@@ -86,12 +86,10 @@ export const SPINE_STRETCHES: Movements = {
       seconds: 1,
     }),
     view: [10, 18],
-    working: ['back', 'lower_back'],
   },
   'cobra-stretch': {
     poses: stretch(HANDS_BY_CHEST, { ...HANDS_BY_CHEST, lean: 72, curl: -52, nod: -8 }),
     view: [26, 14],
-    working: ['core'],
   },
   'downward-dog': {
     poses: stretch(
@@ -99,7 +97,6 @@ export const SPINE_STRETCHES: Movements = {
       { at: [-14, 86], lean: 139, legs: tuckedToes(14), arms: palm(58, 20), seconds: 1 },
     ),
     view: [-12, 8],
-    working: ['back', 'hamstrings', 'calves'],
   },
   'open-book': {
     poses: paced(1.5, [
@@ -114,6 +111,7 @@ export const SPINE_STRETCHES: Movements = {
       },
     ]),
     view: [30, 42],
+    side: 'left',
   },
   'supine-spinal-twist': {
     poses: stretch(ARMS_WIDE, {
@@ -139,7 +137,6 @@ export const SPINE_STRETCHES: Movements = {
     ]),
     view: [14, 12],
     still: 2,
-    working: ['lower_back', 'glutes'],
   },
   'pelvic-tilt': {
     poses: [
@@ -147,7 +144,6 @@ export const SPINE_STRETCHES: Movements = {
       { ...TILTING, lean: -100, curl: 15, nod: -8, hold: 0.8 },
     ],
     view: [4, 6],
-    working: ['core', 'lower_back'],
   },
   'standing-side-stretch': {
     poses: stretch(REACHING_UP, {
@@ -159,6 +155,7 @@ export const SPINE_STRETCHES: Movements = {
     }),
     view: [80, 6],
     working: ['obliques', 'back'],
+    side: 'right',
   },
   'seated-upper-back-stretch': {
     poses: stretch(SEATED_HUG, { ...SEATED_HUG, lean: -6, curl: 48, hunch: 6, nod: 18 }),
@@ -175,6 +172,5 @@ export const SPINE_STRETCHES: Movements = {
     ],
     props: [foamRoller(ROLLER_RADIUS)],
     view: [-6, 4],
-    working: ['back'],
   },
 };

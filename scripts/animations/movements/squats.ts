@@ -156,6 +156,7 @@ export const SQUATS: Movements = {
     ],
     props: [IN_FRONT_OF_CHAIR],
     view: [22, 10],
+    side: 'right',
   },
   'pistol-squat': {
     poses: [
@@ -172,6 +173,7 @@ export const SQUATS: Movements = {
       },
     ],
     view: [22, 10],
+    side: 'right',
   },
   'skater-squat': {
     poses: [
@@ -187,6 +189,7 @@ export const SQUATS: Movements = {
       },
     ],
     view: [20, 10],
+    side: 'right',
   },
   'dumbbell-thruster': {
     poses: andBack([

@@ -83,6 +83,7 @@ export const STANDING_CORE: Movements = {
     props: [dumbbells('hammer', ['right'])],
     view: [82, 8],
     working: ['obliques'],
+    side: 'left',
   },
   'kettlebell-windmill': {
     poses: [

@@ -17,6 +17,7 @@ import { leaning, plank } from '../kit/leaningStances';
 import { betweenHands } from '../kit/places';
 import { withArms, withRightArm } from '../kit/sequences';
 import { ON_BENCH, reclined, SPLIT_STANCE, STANDING } from '../kit/stances';
+import { UPPER_BODY } from '../kit/views';
 import type { Movements } from '../movement';
 import type { Vector } from '../vector';
 
@@ -90,14 +91,20 @@ export const TRICEPS: Movements = {
     view: [20, 20],
   },
   'overhead-dumbbell-triceps-extension': {
-    poses: withArms(STANDING, swing([174, -8], [180, -20]), swing([170, -3], [292, -25])),
+    poses: withArms(
+      { ...STANDING, chin: 4, nod: 14 },
+      swing([180, -8], [184, -20]),
+      swing([184, 2], [298, -29]),
+    ),
     props: [uprightDumbbell()],
-    view: [26, 8],
+    view: [18, 8],
+    closeUp: UPPER_BODY,
   },
   'dumbbell-triceps-kickback': {
     poses: withRightArm(BRACED_ON_KNEE, aim([-102, 6], [-12, 2]), aim([-102, 6], [-100, 6])),
     props: [dumbbells('hammer', ['right'])],
     view: [-12, 16],
+    side: 'right',
   },
   'machine-triceps-extension': {
     poses: [ELBOWS_ON_PAD, { ...ELBOWS_ON_PAD, arms: aim(62, 68) }],
@@ -138,5 +145,6 @@ export const TRICEPS: Movements = {
   'side-lying-triceps-press': {
     poses: [PUSHING_FROM_SIDE, { ...PUSHING_FROM_SIDE, sideBend: -40, headTilt: 0 }],
     view: [104, 16],
+    side: 'left',
   },
 };

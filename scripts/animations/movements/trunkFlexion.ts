@@ -9,6 +9,7 @@ import { KNEES_UP, SUPINE } from '../kit/floorStances';
 import { ARMS_CROSSED, HANDS_BY_EARS } from '../kit/hands';
 import { andBack, held, paced, passing } from '../kit/sequences';
 import { DECLINED, SEATED } from '../kit/stances';
+import { UPPER_BODY } from '../kit/views';
 import type { Movements } from '../movement';
 
 const FROM_ABOVE = [16, 24] as const;
@@ -104,5 +105,6 @@ export const TRUNK_FLEXION: Movements = {
     ],
     props: [chair(2)],
     view: [48, 12],
+    closeUp: UPPER_BODY,
   },
 };

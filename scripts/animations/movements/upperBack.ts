@@ -8,7 +8,7 @@ import { CHEST_LIFTED, PRONE } from '../kit/floorStances';
 import { onHeels } from '../kit/leaningStances';
 import { withArms } from '../kit/sequences';
 import { STAGGERED, STANDING } from '../kit/stances';
-import { OVER_THE_BACK } from '../kit/views';
+import { OVER_THE_BACK, UPPER_BODY } from '../kit/views';
 import type { Movement, Movements } from '../movement';
 import { ROOM, type Vector } from '../vector';
 
@@ -50,7 +50,9 @@ export const UPPER_BACK: Movements = {
   'band-pull-apart': {
     poses: withArms(STANDING, aim([84, 2]), aim([90, 73])),
     props: [band('leftHand', 'rightHand')],
-    view: [-48, 40],
+    view: [52, 12],
+    closeUp: UPPER_BODY,
+    working: ['back', 'traps', 'shoulders'],
   },
   'face-pull': {
     poses: withArms(STAGGERED, REACHING, carry([2, 21, 31], [-0.2, -0.2, 1])),
@@ -72,11 +74,13 @@ export const UPPER_BACK: Movements = {
     props: [barbell()],
     view: [-60, 14],
     working: ['traps'],
+    closeUp: UPPER_BODY,
   },
   'dumbbell-shrug': {
     poses: shrugs(aim([0, 7])),
     props: [dumbbells(ROOM.forward)],
     view: [-60, 14],
     working: ['traps'],
+    closeUp: UPPER_BODY,
   },
 };

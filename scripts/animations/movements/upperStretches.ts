@@ -5,6 +5,7 @@ import { bentThrough } from '../kit/hands';
 import { shoulderRoll } from '../kit/jointCircles';
 import { andBack, paced, stretch } from '../kit/sequences';
 import { SEATED, STANDING } from '../kit/stances';
+import { HEAD_AND_SHOULDERS, UPPER_BODY } from '../kit/views';
 import type { Movements } from '../movement';
 import { cos, sin } from '../vector';
 
@@ -42,6 +43,7 @@ export const UPPER_STRETCHES: Movements = {
     props: [sideWall(-49)],
     view: [72, 8],
     working: ['chest'],
+    side: 'left',
   },
   'clasped-hands-chest-opener': {
     poses: stretch(
@@ -49,6 +51,7 @@ export const UPPER_STRETCHES: Movements = {
       { ...STANDING, hunch: -4, curl: -7, arms: carry([-36, -50, 3], ELBOWS_BACK) },
     ),
     view: [16, 8],
+    closeUp: UPPER_BODY,
   },
   'cross-body-shoulder-stretch': {
     poses: stretch(
@@ -70,7 +73,8 @@ export const UPPER_STRETCHES: Movements = {
     ),
     view: [62, 14],
     still: 2,
-    working: ['shoulders'],
+    side: 'right',
+    closeUp: UPPER_BODY,
   },
   'overhead-triceps-stretch': {
     poses: stretch(
@@ -88,21 +92,22 @@ export const UPPER_STRETCHES: Movements = {
         seconds: 0.6,
       },
     ),
-    view: [-46, 8],
+    view: [76, 8],
     still: 2,
-    working: ['triceps'],
+    side: 'right',
+    closeUp: UPPER_BODY,
   },
   'arm-circle': {
     poses: andBack(cycle(1.7, armCircle)),
     view: [58, 10],
     still: 12,
-    working: ['shoulders'],
   },
   'shoulder-roll': {
     poses: shoulderRoll(2.2, STANDING),
     view: [36, 8],
     still: 6,
     working: ['shoulders', 'traps'],
+    closeUp: HEAD_AND_SHOULDERS,
   },
   'band-pass-through': {
     poses: andBack(
@@ -116,12 +121,14 @@ export const UPPER_STRETCHES: Movements = {
     props: [chair()],
     view: [80, 6],
     working: ['neck', 'traps'],
+    closeUp: HEAD_AND_SHOULDERS,
   },
   'chin-tuck': {
     poses: stretch({ ...SEATED, chin: 6, nod: -6 }, { ...SEATED, chin: -2.5, nod: 6, hold: 1 }),
     props: [chair()],
     view: [4, 4],
     working: ['neck'],
+    closeUp: HEAD_AND_SHOULDERS,
   },
   'wrist-flexor-stretch': {
     poses: stretch(
@@ -137,6 +144,7 @@ export const UPPER_STRETCHES: Movements = {
       },
     ),
     view: [22, 8],
-    working: ['forearms'],
+    side: 'right',
+    closeUp: { joints: ['head', 'rightElbow', 'rightFingers'], margin: 20 },
   },
 };

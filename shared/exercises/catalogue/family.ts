@@ -6,14 +6,24 @@ type Member = Pick<Exercise, 'id' | 'name' | 'level' | 'steps'> &
   Partial<
     Pick<
       Exercise,
-      'otherNames' | 'equipment' | 'measure' | 'perSide' | 'staple' | 'effort' | 'stresses'
+      | 'otherNames'
+      | 'equipment'
+      | 'measure'
+      | 'perSide'
+      | 'staple'
+      | 'effort'
+      | 'stresses'
+      | 'secondaryMuscles'
     >
   > & {
     /** For what the equipment does not say, such as needing a wall or room to run. */
     onlyAt?: readonly Location[];
   };
 
-/** Exercises that share their muscles and pattern. A member's stresses add to the family's. */
+/**
+ * Exercises that share their muscles and pattern. A member's stresses add to the family's, and its
+ * secondary muscles replace the family's.
+ */
 export function family(traits: Traits, members: readonly Member[]): Exercise[] {
   return members.map(({ onlyAt = LOCATIONS, equipment = [], stresses = [], ...member }) => ({
     otherNames: [],

@@ -13,6 +13,7 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
       {
         id: 'standing-quad-stretch',
         name: 'Standing Quad Stretch',
+        secondaryMuscles: ['quads'],
         level: 'beginner',
         measure: 'seconds',
         perSide: true,
@@ -28,6 +29,7 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
       {
         id: 'half-kneeling-hip-flexor-stretch',
         name: 'Half-Kneeling Hip Flexor Stretch',
+        secondaryMuscles: ['quads'],
         level: 'beginner',
         measure: 'seconds',
         perSide: true,
@@ -42,6 +44,7 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
       {
         id: 'supine-hamstring-stretch',
         name: 'Supine Hamstring Stretch',
+        secondaryMuscles: ['hamstrings'],
         level: 'beginner',
         measure: 'seconds',
         perSide: true,
@@ -57,6 +60,7 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
       {
         id: 'seated-hamstring-stretch',
         name: 'Seated Hamstring Stretch',
+        secondaryMuscles: ['hamstrings'],
         level: 'beginner',
         measure: 'seconds',
         perSide: true,
@@ -71,6 +75,7 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
       {
         id: 'standing-forward-fold',
         name: 'Standing Forward Fold',
+        secondaryMuscles: ['hamstrings', 'lower_back'],
         level: 'beginner',
         measure: 'seconds',
         stresses: ['lower_back', 'hip', 'bending'],
@@ -84,6 +89,7 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
         id: 'figure-four-stretch',
         name: 'Figure-Four Stretch',
         otherNames: ['Piriformis Stretch'],
+        secondaryMuscles: ['glutes'],
         level: 'beginner',
         measure: 'seconds',
         perSide: true,
@@ -99,6 +105,7 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
       {
         id: 'pigeon-pose',
         name: 'Pigeon Pose',
+        secondaryMuscles: ['glutes'],
         level: 'intermediate',
         measure: 'seconds',
         perSide: true,
@@ -112,6 +119,7 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
       {
         id: 'butterfly-stretch',
         name: 'Butterfly Stretch',
+        secondaryMuscles: ['inner_thighs'],
         level: 'beginner',
         measure: 'seconds',
         effort: 'gentle',
@@ -125,6 +133,7 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
       {
         id: '90-90-hip-switch',
         name: '90/90 Hip Switch',
+        secondaryMuscles: ['glutes', 'inner_thighs'],
         level: 'intermediate',
         measure: 'seconds',
         stresses: ['hip', 'knee', 'floor'],
@@ -137,6 +146,7 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
       {
         id: 'deep-squat-hold',
         name: 'Deep Squat Hold',
+        secondaryMuscles: ['glutes', 'inner_thighs', 'quads'],
         level: 'intermediate',
         measure: 'seconds',
         stresses: ['hip', 'knee', 'ankle', 'squat'],
@@ -162,6 +172,7 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
       {
         id: 'standing-hip-circle',
         name: 'Standing Hip Circle',
+        secondaryMuscles: ['glutes'],
         level: 'beginner',
         measure: 'seconds',
         effort: 'gentle',
@@ -261,6 +272,7 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
       {
         id: 'cat-cow',
         name: 'Cat-Cow',
+        secondaryMuscles: ['back', 'lower_back', 'core'],
         level: 'beginner',
         measure: 'seconds',
         staple: true,
@@ -275,6 +287,7 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
       {
         id: 'childs-pose',
         name: "Child's Pose",
+        secondaryMuscles: ['back', 'lower_back'],
         level: 'beginner',
         measure: 'seconds',
         staple: true,
@@ -297,6 +310,7 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
       {
         id: 'cobra-stretch',
         name: 'Cobra Stretch',
+        secondaryMuscles: ['core'],
         level: 'beginner',
         measure: 'seconds',
         stresses: ['neck', 'elbow', 'wrist', 'lower_back', 'floor'],
@@ -309,6 +323,7 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
       {
         id: 'downward-dog',
         name: 'Downward Dog',
+        secondaryMuscles: ['back', 'hamstrings', 'calves'],
         level: 'beginner',
         measure: 'seconds',
         stresses: [
@@ -332,6 +347,7 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
         id: 'open-book',
         name: 'Open Book',
         otherNames: ['Thoracic Rotation'],
+        secondaryMuscles: ['back', 'chest'],
         level: 'beginner',
         measure: 'seconds',
         perSide: true,
@@ -347,6 +363,7 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
       {
         id: 'supine-spinal-twist',
         name: 'Supine Spinal Twist',
+        secondaryMuscles: ['lower_back', 'glutes', 'core'],
         level: 'beginner',
         measure: 'seconds',
         perSide: true,
@@ -360,6 +377,7 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
       {
         id: 'knees-to-chest-stretch',
         name: 'Knees-to-Chest Stretch',
+        secondaryMuscles: ['lower_back', 'glutes'],
         level: 'beginner',
         measure: 'seconds',
         stresses: ['lower_back', 'hip', 'knee', 'floor'],
@@ -372,6 +390,7 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
       {
         id: 'pelvic-tilt',
         name: 'Pelvic Tilt',
+        secondaryMuscles: ['core', 'lower_back'],
         level: 'beginner',
         measure: 'seconds',
         effort: 'gentle',
@@ -399,6 +418,7 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
       {
         id: 'seated-upper-back-stretch',
         name: 'Seated Upper Back Stretch',
+        secondaryMuscles: ['back'],
         level: 'beginner',
         measure: 'seconds',
         effort: 'gentle',
@@ -411,6 +431,7 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
       {
         id: 'inchworm',
         name: 'Inchworm',
+        secondaryMuscles: ['core', 'hamstrings'],
         level: 'intermediate',
         measure: 'seconds',
         stresses: ['shoulder', 'elbow', 'wrist', 'lower_back', 'hip', 'bending', 'floor'],
@@ -424,6 +445,7 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
         id: 'foam-roll-upper-back',
         name: 'Foam Roll Upper Back',
         equipment: ['foam_roller'],
+        secondaryMuscles: ['back'],
         level: 'beginner',
         measure: 'seconds',
         stresses: ['neck', 'floor'],
@@ -462,6 +484,7 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
       {
         id: 'clasped-hands-chest-opener',
         name: 'Clasped-Hands Chest Opener',
+        secondaryMuscles: ['chest', 'shoulders', 'biceps'],
         level: 'beginner',
         measure: 'seconds',
         staple: true,
@@ -476,6 +499,7 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
       {
         id: 'cross-body-shoulder-stretch',
         name: 'Cross-Body Shoulder Stretch',
+        secondaryMuscles: ['shoulders'],
         level: 'beginner',
         measure: 'seconds',
         perSide: true,
@@ -491,6 +515,7 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
       {
         id: 'overhead-triceps-stretch',
         name: 'Overhead Triceps Stretch',
+        secondaryMuscles: ['triceps'],
         level: 'beginner',
         measure: 'seconds',
         perSide: true,
@@ -504,6 +529,7 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
       {
         id: 'arm-circle',
         name: 'Arm Circle',
+        secondaryMuscles: ['shoulders'],
         level: 'beginner',
         measure: 'seconds',
         effort: 'gentle',
@@ -517,6 +543,7 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
       {
         id: 'shoulder-roll',
         name: 'Shoulder Roll',
+        secondaryMuscles: ['shoulders'],
         level: 'beginner',
         measure: 'seconds',
         effort: 'gentle',
@@ -544,6 +571,7 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
       {
         id: 'neck-side-stretch',
         name: 'Neck Side Stretch',
+        secondaryMuscles: [],
         level: 'beginner',
         measure: 'seconds',
         perSide: true,
@@ -558,6 +586,7 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
       {
         id: 'chin-tuck',
         name: 'Chin Tuck',
+        secondaryMuscles: [],
         level: 'beginner',
         measure: 'seconds',
         effort: 'gentle',
@@ -571,6 +600,7 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
       {
         id: 'wrist-flexor-stretch',
         name: 'Wrist Flexor Stretch',
+        secondaryMuscles: ['forearms'],
         level: 'beginner',
         measure: 'seconds',
         perSide: true,
@@ -590,6 +620,7 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
       {
         id: 'sun-salutation',
         name: 'Sun Salutation',
+        secondaryMuscles: ['hamstrings', 'shoulders', 'core'],
         level: 'intermediate',
         measure: 'minutes',
         stresses: [
@@ -615,6 +646,7 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
       {
         id: 'standing-joint-circles',
         name: 'Standing Joint Circles',
+        secondaryMuscles: ['shoulders', 'forearms', 'glutes', 'calves'],
         level: 'beginner',
         measure: 'minutes',
         staple: true,
@@ -629,6 +661,7 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
       {
         id: 'floor-hip-mobility-flow',
         name: 'Floor Hip Mobility Flow',
+        secondaryMuscles: ['glutes', 'hamstrings'],
         level: 'beginner',
         measure: 'minutes',
         staple: true,
@@ -642,6 +675,7 @@ export const MOBILITY_EXERCISES: readonly Exercise[] = [
       {
         id: 'seated-upper-body-flow',
         name: 'Seated Upper Body Flow',
+        secondaryMuscles: ['shoulders', 'chest', 'back'],
         level: 'beginner',
         measure: 'minutes',
         staple: true,
