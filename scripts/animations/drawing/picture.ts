@@ -82,6 +82,9 @@ export function outline({ size, pixels, depths }: Picture): void {
   for (let at = 0; at < depths.length; at++) {
     const depth = depths[at] ?? FAR;
     if (depth === FAR) continue;
+    // A close-up cuts through the figure, and the picture's border is no step.
+    const [row, column] = [Math.floor(at / size), at % size];
+    if (Math.min(row, column) < width || Math.max(row, column) >= size - width) continue;
     // Opposite neighbours cancel on a slope, however steep, but not at a step.
     const sideways = (depths[at - width] ?? FAR) + (depths[at + width] ?? FAR);
     const upright = (depths[at - width * size] ?? FAR) + (depths[at + width * size] ?? FAR);

@@ -91,7 +91,6 @@ export const CURLS: Movements = {
     poses: withArms({ ...SEATED, lean: -36 }, aim([-2, 12], [2, 12]), aim([0, 12], [138, 10])),
     props: [backedBench(36), dumbbells()],
     view: [24, 12],
-    still: 0,
   },
   'concentration-curl': {
     poses: withArms(ELBOW_IN_THIGH, aim([-2, -8], [6, -14]), aim([-2, -8], [128, -32])),

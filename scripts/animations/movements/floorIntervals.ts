@@ -104,7 +104,7 @@ export const FLOOR_INTERVALS: Movements = {
         ]),
       ),
     ),
-    view: [48, 28],
+    view: [-42, 32],
     still: 2,
   },
   'bear-crawl': {

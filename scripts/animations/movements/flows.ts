@@ -137,7 +137,7 @@ export const FLOWS: Movements = {
     view: [18, 8],
     still: 6,
   },
-  'sun-salutation': { poses: SUN_SALUTATION, view: [18, 8], still: 0 },
+  'sun-salutation': { poses: SUN_SALUTATION, view: [18, 8], still: 8 },
   'standing-joint-circles': {
     poses: [
       shoulderRoll(1.1, STANDING),
@@ -160,7 +160,7 @@ export const FLOWS: Movements = {
       { ...LYING, seconds: 0.6 },
     ]),
     view: [28, 26],
-    still: 48,
+    still: 50,
     working: ['glutes', 'hip_flexors', 'hamstrings'],
   },
   'seated-upper-body-flow': {

@@ -17,7 +17,10 @@ function wristsAt(degrees: number): Pose {
   return { ...SEATED, lean: 38, nod: -8, legs: planted(42, 24, { turn: 16 }), arms, seconds: 0.9 };
 }
 
-const FOREARMS: CloseUp = { joints: ['rightElbow', 'leftFingers', 'rightFingers'], margin: 19 };
+const FOREARMS: CloseUp = {
+  joints: ['head', 'rightElbow', 'leftFingers', 'rightFingers'],
+  margin: 14,
+};
 
 const AT_SIDES = aim([0, 10]);
 const TALL: Pose = { ...STANDING, arms: AT_SIDES };

@@ -53,7 +53,6 @@ export const HANDSTANDS: Movements = {
     ]),
     props: [chair(115, -1)],
     view: [12, 12],
-    still: 0,
   },
   'feet-elevated-pike-push-up': {
     poses: allWith({ arms: palm(94, 26, 0, ELBOWS_TO_FEET) }, [
@@ -62,7 +61,6 @@ export const HANDSTANDS: Movements = {
     ]),
     props: [chair(-10)],
     view: [20, 10],
-    still: 0,
   },
   'wall-handstand-push-up': {
     poses: allWith({ arms: palm(-12, 29, 0, ELBOWS_TO_FEET) }, [

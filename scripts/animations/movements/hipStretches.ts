@@ -79,7 +79,7 @@ export const HIP_STRETCHES: Movements = {
         rightArm: reach([-3, 34, -3], [0, -0.5, 1]),
       },
     ),
-    view: [42, 34],
+    view: [-18, 34],
     side: 'right',
   },
   'pigeon-pose': {

@@ -84,7 +84,7 @@ export const INNER_THIGHS: Movements = {
   'hip-adduction-machine': {
     poses: [kneesApart(42), { ...kneesApart(3), hold: 0.2 }],
     props: [thighMachine('inside')],
-    view: [72, 20],
+    view: [80, 28],
     still: 0,
   },
   'side-lying-inner-thigh-lift': {

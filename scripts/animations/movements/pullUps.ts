@@ -76,7 +76,6 @@ export const PULL_UPS: Movements = {
     ],
     props: [pullUpBar(), stool(-44)],
     view: [-36, 8],
-    still: 0,
   },
   'band-assisted-pull-up': {
     poses: [FOOT_IN_BAND, { ...FOOT_IN_BAND, ...CHIN_OVER, shrug: 0 }],

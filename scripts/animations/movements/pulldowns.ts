@@ -54,7 +54,6 @@ export const PULLDOWNS: Movements = {
     ),
     props: [band('leftHand', 'rightHand')],
     view: [-58, 14],
-    still: 0,
   },
   'prone-lat-pull': {
     poses: withArms({ ...CHEST_LIFTED, curl: -24 }, aim([98, 32]), aim([96, 155], [100, 42])),

@@ -77,7 +77,6 @@ export const ROWS: Movements = {
     ],
     props: [barbell(22)],
     view: [-42, 24],
-    still: 0,
   },
   't-bar-row': {
     poses: row(STRADDLING, reach([20, 48, 7], ELBOW_UP), reach([9, 81, 8], [-0.8, 0.5, 0.9])),

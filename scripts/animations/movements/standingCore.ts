@@ -54,7 +54,7 @@ export const STANDING_CORE: Movements = {
       },
       0.65,
     ),
-    view: [62, 8],
+    view: [32, 8],
   },
   'pallof-press': { poses: PALLOF, props: [cable(ANCHOR, [betweenHands])], view: [48, 14] },
   'band-pallof-press': {

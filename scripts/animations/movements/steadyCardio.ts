@@ -98,7 +98,7 @@ export const STEADY_CARDIO: Movements = {
   'run-walk': {
     poses: [...twice(stride({ ...RUN, arms: [24, 84], lean: 5 })), ...stride(WALK)],
     view: [22, 10],
-    still: 16,
+    still: 3,
   },
   'jog-in-place': { poses: twice(stride(onTheSpot([-4, 18, 45], [-2, 10, 40], 22))), still: 6 },
   'treadmill-incline-walk': {

@@ -83,7 +83,7 @@ export const TRICEPS: Movements = {
   'skull-crusher': {
     poses: withArms(ON_BENCH, swing([100, 0], [102, -2]), swing([110, 0], [208, -2])),
     props: [BENCH, barbell(10, betweenHands, 62)],
-    view: [34, 16],
+    view: [52, 20],
   },
   'dumbbell-floor-triceps-extension': {
     poses: withArms(KNEES_UP, swing(95, 97), swing([104, 2], 220)),
@@ -122,6 +122,7 @@ export const TRICEPS: Movements = {
     poses: withArms({ ...OVER_THE_HANDLE, lean: 7 }, aim([2, 4], [112, -16]), aim([6, 4], [10, 2])),
     props: [anchorPost(BAND_ANCHOR), band('leftHand', BAND_ANCHOR, 'rightHand')],
     view: TRICEPS_VIEW,
+    still: 0,
   },
   'suspension-triceps-extension': {
     poses: [plank(28, swing(113, 116)), plank(45, swing([120, 2], [238, -2]))],

@@ -8,7 +8,7 @@ import { CHEST_LIFTED, PRONE } from '../kit/floorStances';
 import { onHeels } from '../kit/leaningStances';
 import { withArms } from '../kit/sequences';
 import { STAGGERED, STANDING } from '../kit/stances';
-import { OVER_THE_BACK, UPPER_BODY } from '../kit/views';
+import { UPPER_BODY } from '../kit/views';
 import type { Movement, Movements } from '../movement';
 import { ROOM, type Vector } from '../vector';
 
@@ -44,14 +44,13 @@ export const UPPER_BACK: Movements = {
       { ...CHEST_LIFTED, shrug: 3, arms: aim([-90, 190], [-90, 198]), seconds: 0.8 },
       { ...CHEST_LIFTED, arms: aim([-90, 100]), seconds: 0.8, passing: true },
     ],
-    view: OVER_THE_BACK,
+    view: [-50, 36],
     still: 2,
   },
   'band-pull-apart': {
     poses: withArms(STANDING, aim([84, 2]), aim([90, 73])),
     props: [band('leftHand', 'rightHand')],
     view: [52, 12],
-    closeUp: UPPER_BODY,
     working: ['back', 'traps', 'shoulders'],
   },
   'face-pull': {

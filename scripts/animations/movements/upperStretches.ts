@@ -50,7 +50,7 @@ export const UPPER_STRETCHES: Movements = {
       { ...STANDING, hunch: 1, arms: carry([-17, -50, 3], ELBOWS_BACK) },
       { ...STANDING, hunch: -4, curl: -7, arms: carry([-36, -50, 3], ELBOWS_BACK) },
     ),
-    view: [16, 8],
+    view: [6, 8],
     closeUp: UPPER_BODY,
   },
   'cross-body-shoulder-stretch': {
