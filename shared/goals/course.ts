@@ -1,7 +1,7 @@
 import { dateOfDay, dayOfDate, localDayAt } from '../days';
 import type { Goal } from '../records/types';
 import type { Segment } from '../weight/chart';
-import { freeTime, indexAtTime, sinceDay, type History, type WeighIn } from '../weight/history';
+import { freeTime, indexAtTime, sinceDay, type History } from '../weight/history';
 import { displayed, type Unit } from '../weight/units';
 
 export type GoalKind = 'lose' | 'gain' | 'hold';
@@ -42,12 +42,25 @@ export function sinceStart(goal: Goal, history: History): History {
     : sinceDay(history, dayOfDate(goal.startDate));
 }
 
-/** A test of whether a weight is at or past `markKg`, judged on the figures as displayed. */
-export function reaches(goal: Ends, markKg: number, unit: Unit): (weighIn: WeighIn) => boolean {
+/**
+ * The position of the first weigh-in, from `start` on, that is at or past `markKg`, judged on the
+ * figures as displayed. With none it is the length of the history.
+ */
+export function indexReaching(
+  goal: Ends,
+  markKg: number,
+  unit: Unit,
+  history: History,
+  start = 0,
+): number {
   const direction = directionOf(goal);
+  if (direction === 0) return history.length;
   const mark = displayed(markKg, unit);
   // Rounding moves a weight by less than this, so most of a long history is ruled out without it.
   const nearly = markKg * direction - 0.2;
-  return ({ kg }) =>
-    direction !== 0 && kg * direction > nearly && (displayed(kg, unit) - mark) * direction >= 0;
+  for (let index = start; index < history.length; index++) {
+    const kg = history[index]?.kg ?? NaN;
+    if (kg * direction > nearly && (displayed(kg, unit) - mark) * direction >= 0) return index;
+  }
+  return history.length;
 }

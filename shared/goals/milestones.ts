@@ -3,7 +3,7 @@ import type { Goal } from '../records/types';
 import type { History } from '../weight/history';
 import { daysToReach, type Trend } from '../weight/trend';
 import { displayed, toKg, type Unit } from '../weight/units';
-import { directionOf, plannedLine, reaches, sinceStart } from './course';
+import { directionOf, indexReaching, plannedLine, sinceStart } from './course';
 
 const ROUND_STEPS: Record<Unit, readonly number[]> = {
   kg: [0.5, 1, 2, 5, 10, 20, 50],
@@ -57,9 +57,8 @@ export function milestonesOf(goal: Goal, { history, trend, today, unit }: Contex
   let index = 0;
   return milestoneWeights(goal, unit).map((kg): Milestone => {
     const mark = { kg, isTarget: kg === goal.targetKg };
-    const isThere = reaches(goal, kg, unit);
-    let entry = entries[index];
-    while (entry && !isThere(entry)) entry = entries[++index];
+    index = indexReaching(goal, kg, unit, entries, index);
+    const entry = entries[index];
     if (entry) return { ...mark, basis: 'reached', day: entry.day };
     if (byPace) {
       return { ...mark, basis: 'pace', day: today + (daysToReach(latestKg, kg, trend) ?? 0) };

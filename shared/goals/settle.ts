@@ -1,7 +1,7 @@
 import type { Goal, Saved } from '../records/types';
-import type { History } from '../weight/history';
+import { indexAtTime, type History } from '../weight/history';
 import { UNITS, type Unit } from '../weight/units';
-import { reaches, sinceStart } from './course';
+import { indexReaching, sinceStart } from './course';
 
 /**
  * When the goal was achieved, going by the entries. Only the active goal can become achieved, but
@@ -9,16 +9,19 @@ import { reaches, sinceStart } from './course';
  */
 export function achievedAtOf(goal: Goal, history: History, unit: Unit): string | null {
   if (!goal.active && goal.achievedAt === null) return null;
-  const crosses = reaches(goal, goal.targetKg, unit);
-  const recorded = goal.achievedAt === null ? null : Date.parse(goal.achievedAt);
-  const crossing = sinceStart(goal, history).find(
-    (weighIn) =>
-      crosses(weighIn) ||
-      // The two units round differently, and switching between them must take nothing away.
-      (weighIn.time === recorded &&
-        UNITS.some((other) => reaches(goal, goal.targetKg, other)(weighIn))),
+  const entries = sinceStart(goal, history);
+  const crossing = entries[indexReaching(goal, goal.targetKg, unit, entries)]?.time ?? Infinity;
+  // The two units round differently, and switching between them must take nothing away.
+  const recorded = goal.achievedAt === null ? Infinity : Date.parse(goal.achievedAt);
+  const atRecorded = entries.slice(
+    indexAtTime(entries, recorded),
+    indexAtTime(entries, recorded + 1),
   );
-  return crossing ? new Date(crossing.time).toISOString() : null;
+  const stands = UNITS.some(
+    (other) => indexReaching(goal, goal.targetKg, other, atRecorded) < atRecorded.length,
+  );
+  const time = Math.min(crossing, stands ? recorded : Infinity);
+  return time < Infinity ? new Date(time).toISOString() : null;
 }
 
 /** Of the goals marked active, the one changed last. Two devices can each have marked one. */

@@ -1,4 +1,4 @@
-import { dayAt, type Day } from '../days';
+import { dayAt, MS_PER_DAY, type Day } from '../days';
 import type { WeightEntry } from '../records/types';
 
 /** What the arithmetic needs of a weight entry. */
@@ -39,7 +39,10 @@ export function indexAtTime(history: History, time: number): number {
 }
 
 export function withoutWeighIn(history: History, id: string): History {
-  return history.filter((weighIn) => weighIn.id !== id);
+  // From the end, since the weigh-in that is edited is nearly always a recent one.
+  let index = history.length - 1;
+  while (index >= 0 && history[index]?.id !== id) index--;
+  return index < 0 ? history : history.slice(0, index).concat(history.slice(index + 1));
 }
 
 /** Replaces or adds weigh-ins by id, and removes those given as null, in one pass over the history. */
@@ -47,11 +50,19 @@ export function withWeighIns(
   history: History,
   changed: ReadonlyMap<string, WeighIn | null>,
 ): History {
-  const kept = history.filter(({ id }) => !changed.has(id));
+  const [first = ''] = changed.keys();
+  // Hashing every id takes far longer than comparing each with one.
+  const kept =
+    changed.size === 1
+      ? withoutWeighIn(history, first)
+      : history.filter(({ id }) => !changed.has(id));
   const added = [...changed.values()].filter((weighIn) => weighIn !== null);
   const earliest = added.reduce((least, { time }) => Math.min(least, time), Infinity);
-  const later = [...kept.splice(indexAtTime(kept, earliest)), ...added];
-  return kept.concat(later.sort((a, b) => a.time - b.time || (a.id < b.id ? -1 : 1)));
+  const split = indexAtTime(kept, earliest);
+  const later = [...kept.slice(split), ...added];
+  return kept
+    .slice(0, split)
+    .concat(later.sort((a, b) => a.time - b.time || (a.id < b.id ? -1 : 1)));
 }
 
 /** `time`, or the next free millisecond, so that of two entries at one time the later one is last. */
@@ -62,10 +73,11 @@ export function freeTime(history: History, time: number): number {
 }
 
 export function sinceDay(history: History, firstDay: Day): History {
-  // Travel can put neighbouring days out of order, but never by more than two days.
-  let start = history.length;
-  while ((history[start - 1]?.day ?? -Infinity) >= firstDay - 2) start--;
-  return history.slice(start).filter((weighIn) => weighIn.day >= firstDay);
+  // No time zone is a whole day from UTC, so only the weigh-ins near the first day are in doubt.
+  const maybe = indexAtTime(history, (firstDay - 1) * MS_PER_DAY);
+  const surely = indexAtTime(history, (firstDay + 1) * MS_PER_DAY);
+  const near = history.slice(maybe, surely).filter(({ day }) => day >= firstDay);
+  return near.concat(history.slice(surely));
 }
 
 /** The last weigh-in of each day, in day order. */
