@@ -28,7 +28,6 @@ export const EntryRow = memo(function EntryRow({ entry, unit, today }: Props): R
     <Card edged style={styles.row} onPress={() => navigation.navigate('LogWeight', { entry })}>
       {(entry.photoFile ?? photoRemoteKey) && <EntryThumbnail entry={entry} />}
       <Stack grow>
-        {' '}
         <Row spread wrap gap="xs">
           <Text variant="subheading">{formatWeight(kg, unit)}</Text>
           <Text variant="small" color="muted">
@@ -40,7 +39,7 @@ export const EntryRow = memo(function EntryRow({ entry, unit, today }: Props): R
             {note}
           </Text>
         )}
-      </Stack>{' '}
+      </Stack>
     </Card>
   );
 });
