@@ -6,4 +6,6 @@ export const motion = {
   fadeMs: 160,
   /** Between one card's fade and the next. */
   staggerMs: 60,
+  /** Work that can wait goes this long after the frame that the user is waiting for. */
+  settleMs: 100,
 };

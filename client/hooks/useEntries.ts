@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
+import { motion } from '@/constants/motion';
 import { ENTRY_PAGE_SIZE, type SavedEntry } from '@/lib/database/weightEntries';
 import { photoUri } from '@/store/photos';
 import type { Dispatch } from '@/store/store';
@@ -21,8 +22,6 @@ interface Entries {
 }
 
 const ENTRIES = ['entries'];
-/** After the frame that shows a save. */
-const REFRESH_AFTER_MS = 100;
 
 function entriesQuery(dispatch: Dispatch) {
   return infiniteQueryOptions({
@@ -44,7 +43,7 @@ export function useEntriesKeptFresh(): void {
       // A read under way may be from before the change.
       await client.cancelQueries({ queryKey: ENTRIES });
       await client.prefetchInfiniteQuery(entriesQuery(dispatch));
-    }, REFRESH_AFTER_MS);
+    }, motion.settleMs);
     return () => clearTimeout(timer);
   }, [client, dispatch, history]);
 }

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 
-import { prepareToSave } from '@/store/commit';
+import { motion } from '@/constants/motion';
 import type { Thunk } from '@/store/store';
 import { toastShown } from '@/store/toastsSlice';
 
 import { useAction } from './useAction';
+import { usePreparedSave } from './usePreparedSave';
 import { useAppDispatch } from './useStore';
 
 export interface Form {
@@ -16,18 +17,12 @@ export interface Form {
   isFinished(): boolean;
 }
 
-/** Work that can wait goes after the frame in which a form opens or closes. */
-const SETTLE_MS = 100;
-
 export function useForm(): Form {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { busy, failure, run } = useAction();
   const finished = useRef(false);
-  useEffect(() => {
-    const timer = setTimeout(prepareToSave, SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  usePreparedSave();
 
   return {
     busy,
@@ -40,7 +35,7 @@ export function useForm(): Form {
         await dispatch(write);
         finished.current = true;
         if (navigation.isFocused()) navigation.goBack();
-        setTimeout(() => dispatch(toastShown(confirmation)), SETTLE_MS);
+        setTimeout(() => dispatch(toastShown(confirmation)), motion.settleMs);
       });
     },
   };

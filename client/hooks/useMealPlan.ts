@@ -7,5 +7,5 @@ import type { Saved } from '@shared/records/types';
 import { useLiveRead } from './useLiveRead';
 
 export function useMealPlan(id: string): UseQueryResult<Saved<SavedMealPlan> | null> {
-  return useLiveRead(`mealPlan ${id}`, () => loadMealPlan(id));
+  return useLiveRead(`mealPlan ${id}`, ['mealPlan'], () => loadMealPlan(id));
 }

@@ -6,5 +6,5 @@ import { loadSheets } from '@/store/sheets';
 import { useLiveRead } from './useLiveRead';
 
 export function useSheets(): UseQueryResult<WholeSheet[]> {
-  return useLiveRead('sheets', loadSheets);
+  return useLiveRead('sheets', ['sheet', 'sheetItem'], loadSheets);
 }

@@ -1,22 +1,22 @@
-import {
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 
 import { WORKOUT_PAGE_SIZE, type Workout } from '@/lib/database/workouts';
-import { loadLastTime, loadOpenWorkout, loadPastWorkouts } from '@/store/workouts';
+import { loadLastTime, loadPastWorkouts } from '@/store/workouts';
 import type { SetLog } from '@shared/records/types';
 
 import { useLiveRead } from './useLiveRead';
-import { useAppDispatch } from './useStore';
+import { useAppDispatch, useAppSelector } from './useStore';
 
-export function useOpenWorkout(): UseQueryResult<Workout | null> {
-  return useLiveRead('openWorkout', loadOpenWorkout);
+/** If two devices each began one, the later counts. */
+export function useOpenWorkout(): Workout | undefined {
+  return useAppSelector((state) => state.records.openWorkouts[0]);
 }
 
-export function useLastTime(exerciseIds: readonly string[]): SetLog[] {
-  return useLiveRead(`lastTime ${exerciseIds.join()}`, () => loadLastTime(exerciseIds)).data ?? [];
+/** Sets count once their workout is finished, so a tick is no reason to read them again. */
+export function useLastTime(exerciseIds: readonly string[]): SetLog[] | undefined {
+  const name = `lastTime ${exerciseIds.join()}`;
+  const read = useLiveRead(name, ['session'], () => loadLastTime(exerciseIds));
+  return read.isPlaceholderData ? undefined : read.data;
 }
 
 export function usePastWorkouts(): UseInfiniteQueryResult<Workout[]> {

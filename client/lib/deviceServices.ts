@@ -5,6 +5,7 @@ import { apiAddress } from './api/address';
 import { createHttp } from './api/http';
 import { connect } from './database/connection';
 import { openDatabase } from './database/open';
+import { timeOrderedId } from './database/recordId';
 import { alerts } from './device/alerts';
 import { photoFolder } from './device/photoFolder';
 import { scratch } from './device/scratch';
@@ -20,7 +21,7 @@ export function deviceServices(): Services {
     scratch,
     alerts,
     http: createHttp(apiAddress()),
-    newId: randomUUID,
+    newId: () => timeOrderedId(Date.now(), randomUUID()),
     now: () => Date.now(),
   };
 }

@@ -1,5 +1,5 @@
 import { exerciseById, takesLoad, type Exercise } from '@shared/exercises';
-import type { SetLog } from '@shared/records/types';
+import type { Saved, SetLog } from '@shared/records/types';
 import { workoutMinutes, type Dose } from '@shared/splits/length';
 import { loadText } from '@shared/weight/load';
 import type { Unit } from '@shared/weight/units';
@@ -76,7 +76,7 @@ export function setText({ exerciseId, reps, loadKg }: SetLog, unit: Unit): strin
 
 /** A workout's sets, exercise by exercise. */
 export function setsByExercise({ sets }: Workout): { exerciseId: string; sets: Workout['sets'] }[] {
-  const groups = new Map<string, { exerciseId: string; sets: Workout['sets'] }>();
+  const groups = new Map<string, { exerciseId: string; sets: Saved<SetLog>[] }>();
   for (const set of sets) {
     const { exerciseId, order } = set.data;
     const group = groups.get(`${order} ${exerciseId}`) ?? { exerciseId, sets: [] };

@@ -1,33 +1,15 @@
 import { writeChanges, type Change } from '@/lib/database/records';
 import type { Sql } from '@/lib/database/sql';
 import { goalCorrections } from '@shared/goals/settle';
-import { dataSchemas } from '@shared/records/schemas';
+import { dataSchemas, instant, recordId } from '@shared/records/schemas';
 import { stampAfter } from '@shared/records/stamp';
-import { weighInOf, withWeighIns, type WeighIn } from '@shared/weight/history';
 
+import { withChanges } from './mirror';
 import { savePreferences } from './preferences';
 import { recordsChanged, type Records } from './recordsSlice';
+import { typesStored } from './revisionsSlice';
 import type { Thunk } from './store';
 import { syncWanted } from './sync/syncSlice';
-
-function withChanges(records: Records, changes: readonly Change[]): Records {
-  let { profile, goals } = records;
-  const weighIns = new Map<string, WeighIn | null>();
-  for (const change of changes) {
-    const { id, updatedAt } = change;
-    if (change.type === 'weightEntry') {
-      weighIns.set(id, change.data && weighInOf(id, change.data));
-    } else if (change.type === 'profile') {
-      profile = change.data && { id, updatedAt, data: change.data };
-    } else if (change.type === 'goal') {
-      goals = goals
-        .filter((goal) => goal.id !== id)
-        .concat(change.data ? { id, updatedAt, data: change.data } : []);
-    }
-  }
-  const history = weighIns.size > 0 ? withWeighIns(records.history, weighIns) : records.history;
-  return { profile, goals, history };
-}
 
 function correctionsOf({ goals, history, profile }: Records): Change[] {
   return goalCorrections(goals, history, profile?.data.unit ?? 'kg').map((goal) => ({
@@ -38,10 +20,16 @@ function correctionsOf({ goals, history, profile }: Records): Change[] {
   }));
 }
 
-/** Builds the schemas ahead of the first save, which would otherwise wait for them. */
-export function prepareToSave(): void {
-  for (const schema of [dataSchemas.weightEntry, dataSchemas.goal]) schema.safeParse({});
-}
+/** Builds the schemas and the statement ahead of the first save, which would wait for them. */
+export const prepareToSave =
+  (): Thunk =>
+  async (_dispatch, _getState, { database }) => {
+    const { weightEntry, goal, session, setLog } = dataSchemas;
+    for (const schema of [weightEntry, goal, session, setLog]) schema.safeParse({});
+    for (const pattern of [instant, recordId]) pattern.safeParse('');
+    // If this fails so will the save, which says so.
+    await database.use((sql) => writeChanges(sql, [])).catch(() => undefined);
+  };
 
 /** Checks a change, and puts its data in the canonical form by which sync breaks ties. */
 function checked(change: Change): Change {
@@ -62,7 +50,10 @@ export const writeAndShow =
     if (written.length > 0) await writeChanges(sql, written);
     const after = withChanges(changed, corrections);
     dispatch(recordsChanged(after));
-    if (written.length > 0) dispatch(syncWanted());
+    if (written.length > 0) {
+      dispatch(typesStored(written));
+      dispatch(syncWanted());
+    }
 
     // A goal that a typo achieved deserves its celebration when it is achieved in earnest.
     const celebrated = getState().preferences.celebratedGoalIds;

@@ -5,7 +5,7 @@ import { hasStatus } from '@/lib/api/apiError';
 import { downloadPhoto } from '@/lib/api/photos';
 import { readCounts, readLiveRows, syncRecordOf, type Counts } from '@/lib/database/inventory';
 import { dateOfDay, localDayAt, wallClockAt } from '@shared/days';
-import type { WeightEntry } from '@shared/records/types';
+import type { RecordType, WeightEntry } from '@shared/records/types';
 import { displayed } from '@shared/weight/units';
 
 import type { Thunk } from './store';
@@ -134,6 +134,6 @@ export const exportData =
   };
 
 export const loadCounts =
-  (): Thunk<Counts> =>
+  (types: readonly RecordType[]): Thunk<Counts> =>
   (_dispatch, _getState, { database }) =>
-    database.use(readCounts);
+    database.use((sql) => readCounts(sql, types));

@@ -1,10 +1,9 @@
 import { readDeviceState, type DeviceState } from '@/lib/database/deviceState';
-import { readAll } from '@/lib/database/records';
 import { StorageError } from '@/lib/database/storageError';
-import { readHistory } from '@/lib/database/weightEntries';
 
 import { accountChanged } from './account/accountSlice';
 import { eraseDevice } from './account/erase';
+import { readRecords } from './mirror';
 import { sweepPhotos } from './photos';
 import { loadPreferences } from './preferences';
 import { recordsChanged, recordsFailed } from './recordsSlice';
@@ -31,12 +30,7 @@ const loadRecords =
   (): Thunk =>
   (dispatch, _getState, { database }) =>
     database.use(async (sql) => {
-      const [profiles, goals, history] = await Promise.all([
-        readAll(sql, 'profile'),
-        readAll(sql, 'goal'),
-        readHistory(sql),
-      ]);
-      dispatch(recordsChanged({ profile: profiles.at(-1) ?? null, goals, history }));
+      dispatch(recordsChanged(await readRecords(sql)));
     });
 
 export const launch =

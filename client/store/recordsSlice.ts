@@ -1,6 +1,7 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
 import type { StorageProblem } from '@/lib/database/storageError';
+import type { Workout } from '@/lib/database/workouts';
 import type { Goal, Profile, Saved } from '@shared/records/types';
 import type { History } from '@shared/weight/history';
 
@@ -9,13 +10,16 @@ export interface Records {
   profile: Saved<Profile> | null;
   goals: readonly Saved<Goal>[];
   history: History;
+  /** The workouts in progress, the latest first. Two devices can each have begun one. */
+  openWorkouts: readonly Workout[];
 }
 
 interface RecordsState extends Records {
   status: 'loading' | 'ready' | StorageProblem;
 }
 
-const initialState: RecordsState = { status: 'loading', profile: null, goals: [], history: [] };
+export const NO_RECORDS: Records = { profile: null, goals: [], history: [], openWorkouts: [] };
+const initialState: RecordsState = { ...NO_RECORDS, status: 'loading' };
 
 export const recordsChanged = createAction<Records>('records/changed');
 export const recordsFailed = createAction<StorageProblem>('records/failed');

@@ -6,7 +6,7 @@ import { loadText, parseLoad } from '@shared/weight/load';
 
 import { loadSheets, writeSheet } from './sheets';
 import { saveSplit } from './splits';
-import { closeWorkout, loadOpenWorkout, loadPastWorkouts, markSet, startWorkout } from './workouts';
+import { closeWorkout, loadPastWorkouts, markSet, startWorkout } from './workouts';
 
 const [press, fly] = exercises.map(({ id }) => id);
 const item = (exerciseId, order = 0) => ({
@@ -32,7 +32,7 @@ it('fills in the last load really lifted, and otherwise none', async () => {
   ]) {
     device.now += 1000;
     await device.run(startWorkout((await device.run(loadSheets()))[0]));
-    const { sets } = await device.run(loadOpenWorkout());
+    const [{ sets }] = device.state().records.openWorkouts;
     await device.run(markSet(sets[0].id, { reps: 8, loadKg }));
     await device.run(closeWorkout(ending));
   }

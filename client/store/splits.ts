@@ -1,6 +1,6 @@
 import { InvalidReply } from '@/lib/api/invalidReply';
 import { readSheets } from '@/lib/database/sheets';
-import { readLastLoads } from '@/lib/database/workouts';
+import { lastLoadsOf, readLastTime } from '@/lib/database/workouts';
 import { acceptSplit } from '@shared/splits/acceptSplit';
 import type { SplitRequest } from '@shared/splits/request';
 import type { Split } from '@shared/splits/split';
@@ -33,7 +33,7 @@ function exerciseIdsOf({ sheets }: Split): string[] {
 export const loadLastLoads =
   (split: Split): Thunk<Record<string, number>> =>
   (_dispatch, _getState, { database }) =>
-    database.use((sql) => readLastLoads(sql, exerciseIdsOf(split)));
+    database.use((sql) => readLastTime(sql, exerciseIdsOf(split))).then(lastLoadsOf);
 
 /** Makes the split's sheets in one write. Loads are the user's own last ones, never the reply's. */
 export const saveSplit =
@@ -41,7 +41,7 @@ export const saveSplit =
   (dispatch, _getState, services) =>
     dispatch(
       commit(async (_records, sql) => {
-        const loads = await readLastLoads(sql, exerciseIdsOf(split));
+        const loads = lastLoadsOf(await readLastTime(sql, exerciseIdsOf(split)));
         const earlier = replaceEarlier ? await readSheets(sql) : [];
         const caution = split.seeDoctorFirst ? split.cautions[0] : undefined;
         return [

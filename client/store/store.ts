@@ -12,10 +12,18 @@ import type { Services } from '@/lib/services';
 import { accountSlice, eraseBegan } from './account/accountSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { recordsSlice } from './recordsSlice';
+import { revisionsSlice } from './revisionsSlice';
 import { syncSlice } from './sync/syncSlice';
 import { toastsSlice } from './toastsSlice';
 
-const slices = combineSlices(recordsSlice, preferencesSlice, toastsSlice, accountSlice, syncSlice);
+const slices = combineSlices(
+  recordsSlice,
+  revisionsSlice,
+  preferencesSlice,
+  toastsSlice,
+  accountSlice,
+  syncSlice,
+);
 
 export type State = ReturnType<typeof slices>;
 export type Dispatch = ThunkDispatch<State, Services, UnknownAction>;

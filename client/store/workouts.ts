@@ -1,9 +1,8 @@
 import { readOne, type Change } from '@/lib/database/records';
 import type { WholeSheet } from '@/lib/database/sheets';
 import {
-  readLastLoads,
+  lastLoadsOf,
   readLastTime,
-  readOpenWorkout,
   readWorkouts,
   WORKOUT_PAGE_SIZE,
   type Workout,
@@ -14,10 +13,15 @@ import type { SetLog } from '@shared/records/types';
 import { commit } from './commit';
 import { savePreferences } from './preferences';
 import { restFor } from './rest';
-import type { Thunk } from './store';
+import type { Dispatch, Thunk } from './store';
 
 /** Finishing keeps the sets that were done. Discarding keeps none. */
-function closing(workout: Workout, status: 'finished' | 'abandoned', now: number): Change[] {
+function closing(
+  workout: Workout | undefined,
+  status: 'finished' | 'abandoned',
+  now: number,
+): Change[] {
+  if (!workout) return [];
   const finishedAt = status === 'finished' ? new Date(now).toISOString() : null;
   const dropped = workout.sets.filter(({ data }) => status === 'abandoned' || !data.done);
   return [
@@ -36,22 +40,23 @@ function closing(workout: Workout, status: 'finished' | 'abandoned', now: number
   ];
 }
 
-const clearDraft = (): Thunk => async (dispatch) => {
-  await dispatch(restFor(0));
-  await dispatch(savePreferences({ typedSets: {} }));
-};
+/** Takes effect at once. Nothing waits for it to be stored, since an old draft does no harm. */
+function clearDraft(dispatch: Dispatch): void {
+  void dispatch(restFor(0));
+  void dispatch(savePreferences({ typedSets: {} }));
+}
 
-/** Begins a workout with its own copy of the sheet, discarding any that is in progress. */
+/**
+ * Begins a workout with its own copy of the sheet, discarding any that is in progress. `lastTime`
+ * is read if the caller does not have it yet.
+ */
 export const startWorkout =
-  (sheet: WholeSheet): Thunk =>
+  (sheet: WholeSheet, lastTime?: readonly SetLog[]): Thunk =>
   async (dispatch, _getState, { newId, now }) => {
     await dispatch(
-      commit(async (_records, sql) => {
-        const open = await readOpenWorkout(sql);
-        const lastLoads = await readLastLoads(
-          sql,
-          sheet.items.map(({ data }) => data.exerciseId),
-        );
+      commit(async ({ openWorkouts }, sql) => {
+        const exerciseIds = sheet.items.map(({ data }) => data.exerciseId);
+        const lastLoads = lastLoadsOf(lastTime ?? (await readLastTime(sql, exerciseIds)));
         const sessionId = newId();
         const updatedAt = stampAfter(undefined, now());
         const sets = sheet.items.flatMap(
@@ -81,25 +86,20 @@ export const startWorkout =
           status: 'in_progress' as const,
         };
         return [
-          ...(open ? closing(open, 'abandoned', now()) : []),
+          ...closing(openWorkouts[0], 'abandoned', now()),
           { type: 'session', id: sessionId, updatedAt, data },
           ...sets,
         ];
       }),
     );
-    await dispatch(clearDraft());
+    clearDraft(dispatch);
   };
 
 export const closeWorkout =
   (status: 'finished' | 'abandoned'): Thunk =>
   async (dispatch, _getState, { now }) => {
-    await dispatch(
-      commit(async (_records, sql) => {
-        const open = await readOpenWorkout(sql);
-        return open ? closing(open, status, now()) : [];
-      }),
-    );
-    await dispatch(clearDraft());
+    await dispatch(commit(({ openWorkouts }) => closing(openWorkouts[0], status, now())));
+    clearDraft(dispatch);
   };
 
 /** Ticks a set with what was done, or with null takes the tick back. */
@@ -119,11 +119,6 @@ export const markSet =
         return [{ type: 'setLog', id, updatedAt: stampAfter(set.updatedAt, now()), data }];
       }),
     );
-
-export const loadOpenWorkout =
-  (): Thunk<Workout | null> =>
-  (_dispatch, _getState, { database }) =>
-    database.use(readOpenWorkout);
 
 export const loadLastTime =
   (exerciseIds: readonly string[]): Thunk<SetLog[]> =>

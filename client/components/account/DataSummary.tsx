@@ -17,10 +17,11 @@ const KINDS = [
   ['session', 'activity'],
   ['mealPlan', 'coffee'],
 ] as const;
+const TYPES = KINDS.map(([kind]) => kind).filter((kind) => kind !== 'photo');
 
 /** What a deletion would take, counted from the records. */
 export function DataSummary({ email }: { email?: string }): ReactElement {
-  const { data: counts, isError } = useCounts();
+  const { data: counts, isError } = useCounts(TYPES);
   const lines: [IconName, string | false | undefined][] = [
     ['mail', email && t('summary.account', { email })],
     ...KINDS.map(([kind, icon]): [IconName, string | false] => {

@@ -1,5 +1,9 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useStore } from 'react-redux';
+
+import { keepReadsLive } from '@/hooks/useLiveRead';
+import type { State } from '@/store/store';
 
 // Most calls read this device, and the rest should fail at once rather than wait for a connection.
 const immediate = { networkMode: 'always', retry: false } as const;
@@ -9,6 +13,8 @@ export function Queries({ children }: { children: ReactNode }): ReactElement {
   const [client] = useState(
     () => new QueryClient({ defaultOptions: { queries: immediate, mutations: immediate } }),
   );
+  const store = useStore<State>();
+  useEffect(() => keepReadsLive(store, client), [client, store]);
   useEffect(() => () => client.clear(), [client]);
   return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
 }

@@ -8,7 +8,7 @@ import { LinkCard } from '../ui/LinkCard';
 
 export function ResumeCard(): ReactElement | null {
   const navigation = useNavigation();
-  const workout = useOpenWorkout().data;
+  const workout = useOpenWorkout();
   if (!workout) return null;
   const done = workout.sets.filter(({ data }) => data.done).length;
   const value = [

@@ -1,13 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { useStore } from 'react-redux';
 
 import { useAction } from '@/hooks/useAction';
+import { usePreparedSave } from '@/hooks/usePreparedSave';
 import { useAppDispatch } from '@/hooks/useStore';
+import { useLastTime } from '@/hooks/useWorkouts';
 import type { WholeSheet } from '@/lib/database/sheets';
 import type { Workout } from '@/lib/database/workouts';
 import { t } from '@/lib/i18n';
 import { workoutName } from '@/lib/workoutText';
-import { loadOpenWorkout, startWorkout } from '@/store/workouts';
+import type { State } from '@/store/store';
+import { startWorkout } from '@/store/workouts';
 
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -19,7 +23,11 @@ export function StartButton({ sheet }: { sheet: WholeSheet }): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { busy, failure, run } = useAction();
+  const store = useStore<State>();
   const [open, setOpen] = useState<Workout | null>(null);
+  usePreparedSave();
+  // Read ahead, so that the workout opens with last time's values.
+  const lastTime = useLastTime(sheet.items.map(({ data }) => data.exerciseId));
 
   function resume(): void {
     setOpen(null);
@@ -28,12 +36,12 @@ export function StartButton({ sheet }: { sheet: WholeSheet }): ReactElement {
 
   async function start(): Promise<void> {
     setOpen(null);
-    await dispatch(startWorkout(sheet));
+    await dispatch(startWorkout(sheet, lastTime));
     resume();
   }
 
   async function askOrStart(): Promise<void> {
-    const inProgress = await dispatch(loadOpenWorkout());
+    const inProgress = store.getState().records.openWorkouts[0];
     if (inProgress) setOpen(inProgress);
     else await start();
   }

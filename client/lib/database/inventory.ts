@@ -2,18 +2,26 @@ import type { SyncRecord } from '@shared/records/sync';
 import type { RecordType } from '@shared/records/types';
 
 import type { Sql } from './sql';
+import { PHOTO_ENTRIES } from './weightEntries';
+
+export const TOMBSTONES = 'records INDEXED BY tombstones WHERE deleted = 1';
 
 export type Counts = Partial<Record<RecordType | 'photo', number>>;
 
-/** How many records of each type there are, and how many photos, here or in the cloud. */
-export async function readCounts(sql: Sql): Promise<Counts> {
-  const rows = await sql.getAllAsync<{ type: RecordType; total: number; photos: number }>(
-    `SELECT type, count(*) AS total, count(coalesce(photoFile, data ->> 'photoRemoteKey')) AS photos
-     FROM records WHERE deleted = 0 GROUP BY type`,
-    [],
+/**
+ * How many records of each type there are, and how many photos, here or in the cloud. It counts
+ * entries of indexes, since reading the records themselves would take seconds in a long history.
+ */
+export async function readCounts(sql: Sql, types: readonly RecordType[]): Promise<Counts> {
+  const rows = await sql.getAllAsync<{ kind: keyof Counts; total: number }>(
+    `SELECT wanted.value AS kind,
+            (SELECT count(*) FROM records WHERE type = wanted.value) -
+            (SELECT count(*) FROM ${TOMBSTONES} AND type = wanted.value) AS total
+     FROM json_each(?) AS wanted
+     UNION ALL SELECT 'photo', count(*) FROM ${PHOTO_ENTRIES}`,
+    [JSON.stringify(types)],
   );
-  const photo = rows.reduce((sum, { photos }) => sum + photos, 0);
-  return { ...Object.fromEntries(rows.map(({ type, total }) => [type, total])), photo };
+  return Object.fromEntries(rows.map(({ kind, total }) => [kind, total]));
 }
 
 export interface StoredRow {

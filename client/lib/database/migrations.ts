@@ -28,6 +28,17 @@ export const MIGRATIONS: readonly string[] = [
     WHERE type = 'setLog' AND deleted = 0;
   CREATE TABLE device_state (name TEXT PRIMARY KEY, value TEXT NOT NULL);
   `,
+  `
+  DROP INDEX sets_by_exercise;
+  CREATE INDEX done_sets ON records (data ->> 'exerciseId', data ->> 'doneAt')
+    WHERE type = 'setLog' AND deleted = 0 AND data ->> 'done';
+  CREATE INDEX photo_entries ON records (data ->> 'takenAt', id)
+    WHERE type = 'weightEntry' AND deleted = 0
+      AND coalesce(photoFile, data ->> 'photoRemoteKey') IS NOT NULL;
+  CREATE INDEX meal_plans ON records (data ->> 'createdAt', id, updatedAt, json_remove(data, '$.days'))
+    WHERE type = 'mealPlan' AND deleted = 0;
+  CREATE INDEX tombstones ON records (type, syncState) WHERE deleted = 1;
+  `,
 ];
 
 export async function migrate(sql: Sql): Promise<void> {

@@ -1,11 +1,12 @@
 import type { RecordType } from '@shared/records/types';
 
-import { STORED_ROW, type StoredRow } from './inventory';
+import { STORED_ROW, TOMBSTONES, type StoredRow } from './inventory';
 import type { Sql } from './sql';
 
 // The first term lets SQLite use its index of unsynced records.
 const UNSYNCED = `syncState <> 'synced'`;
-const QUEUED = `${UNSYNCED} AND syncState = 'pending' AND rejection IS NULL`;
+const PENDING = `${UNSYNCED} AND syncState = 'pending'`;
+const QUEUED = `${PENDING} AND rejection IS NULL`;
 const AWAITS_UPLOAD = `photoFile IS NOT NULL AND data ->> 'photoRemoteKey' IS NULL`;
 
 const BATCH_RECORDS = 500;
@@ -70,13 +71,15 @@ export interface Backlog {
 
 export async function readBacklog(sql: Sql): Promise<Backlog> {
   const [counts] = await sql.getAllAsync<Omit<Backlog, 'rejected'>>(
-    `SELECT count(*) FILTER (WHERE ${QUEUED}) AS pending,
-            count(*) FILTER (WHERE syncState = 'local' AND deleted = 0 AND type <> 'profile') AS local
-     FROM records WHERE ${UNSYNCED}`,
+    `SELECT (SELECT count(*) FROM records WHERE ${QUEUED}) AS pending,
+            (SELECT count(*) FROM records WHERE ${UNSYNCED} AND syncState = 'local') -
+            (SELECT count(*) FROM ${TOMBSTONES} AND syncState = 'local') -
+            (SELECT count(*) FROM records WHERE type = 'profile' AND deleted = 0 AND syncState = 'local')
+              AS local`,
     [],
   );
   const rejected = await sql.getAllAsync<Backlog['rejected'][number]>(
-    `SELECT type, id, rejection FROM records WHERE ${UNSYNCED} AND rejection IS NOT NULL`,
+    `SELECT type, id, rejection FROM records WHERE ${PENDING} AND rejection IS NOT NULL`,
     [],
   );
   return { pending: 0, local: 0, ...counts, rejected };

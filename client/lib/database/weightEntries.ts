@@ -11,6 +11,8 @@ export interface SavedEntry extends Saved<WeightEntry> {
 type EntryRow = RecordRow & { photoFile: string | null };
 
 const IS_ENTRY = `type = 'weightEntry' AND deleted = 0`;
+export const PHOTO_ENTRIES = `records INDEXED BY photo_entries
+  WHERE ${IS_ENTRY} AND coalesce(photoFile, data ->> 'photoRemoteKey') IS NOT NULL`;
 export const ENTRY_PAGE_SIZE = 40;
 
 function entryOf(row: EntryRow): SavedEntry {
@@ -64,9 +66,7 @@ export async function readPhotoFiles(sql: Sql): Promise<string[]> {
 /** The entries with a photo, here or in the backup. Oldest first. */
 export async function readPhotoEntries(sql: Sql): Promise<SavedEntry[]> {
   const rows = await sql.getAllAsync<EntryRow>(
-    `SELECT id, updatedAt, data, photoFile FROM records
-     WHERE ${IS_ENTRY} AND coalesce(photoFile, data ->> 'photoRemoteKey') IS NOT NULL
-     ORDER BY data ->> 'takenAt', id`,
+    `SELECT id, updatedAt, data, photoFile FROM ${PHOTO_ENTRIES} ORDER BY data ->> 'takenAt', id`,
     [],
   );
   return rows.map(entryOf);

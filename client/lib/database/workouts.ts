@@ -7,43 +7,37 @@ const IS_SESSION = `type = 'session' AND deleted = 0`;
 const IS_SET = `type = 'setLog' AND deleted = 0`;
 export const WORKOUT_PAGE_SIZE = 20;
 
+function inWorkoutOrder({ data: a }: Saved<SetLog>, { data: b }: Saved<SetLog>): number {
+  const byExercise = Number(a.exerciseId > b.exerciseId) - Number(a.exerciseId < b.exerciseId);
+  return (a.order ?? -1) - (b.order ?? -1) || byExercise || a.setIndex - b.setIndex;
+}
+
 export interface Workout extends Saved<WorkoutSession> {
-  sets: Saved<SetLog>[];
+  sets: readonly Saved<SetLog>[];
 }
 
-async function readSets(sql: Sql, sessionId: string): Promise<Saved<SetLog>[]> {
-  const rows = await sql.getAllAsync<RecordRow>(
-    `SELECT id, updatedAt, data FROM records INDEXED BY sets_by_session
-     WHERE ${IS_SET} AND data ->> 'sessionId' = ?
-     ORDER BY data ->> 'order', data ->> 'exerciseId', data ->> 'setIndex'`,
-    [sessionId],
-  );
-  return rows.map((row) => savedOf(row));
-}
-
-/** Workouts of one status with their sets, the latest first. */
+/** Workouts of one status with their sets, the latest first. Without a limit, all of them. */
 export async function readWorkouts(
   sql: Sql,
   status: WorkoutSession['status'],
-  limit: number,
+  limit = -1,
   offset = 0,
 ): Promise<Workout[]> {
-  const rows = await sql.getAllAsync<RecordRow>(
-    `SELECT id, updatedAt, data FROM records INDEXED BY sessions_by_status
+  // The plus drops the id's text affinity, with which SQLite would scan the whole index of sets.
+  const rows = await sql.getAllAsync<RecordRow & { sets: string }>(
+    `SELECT id, updatedAt, data, (
+       SELECT json_group_array(json_object('id', id, 'updatedAt', updatedAt, 'data', json(data)))
+       FROM records INDEXED BY sets_by_session
+       WHERE ${IS_SET} AND data ->> 'sessionId' = +workout.id
+     ) AS sets
+     FROM records AS workout INDEXED BY sessions_by_status
      WHERE ${IS_SESSION} AND data ->> 'status' = ? ORDER BY data ->> 'startedAt' DESC LIMIT ? OFFSET ?`,
     [status, limit, offset],
   );
-  return Promise.all(
-    rows.map(async (row) => ({
-      ...savedOf<WorkoutSession>(row),
-      sets: await readSets(sql, row.id),
-    })),
-  );
-}
-
-/** If two devices each began one, the later counts. */
-export async function readOpenWorkout(sql: Sql): Promise<Workout | null> {
-  return (await readWorkouts(sql, 'in_progress', 1))[0] ?? null;
+  return rows.map((row) => ({
+    ...savedOf<WorkoutSession>(row),
+    sets: (JSON.parse(row.sets) as Saved<SetLog>[]).sort(inWorkoutOrder),
+  }));
 }
 
 /** For each exercise, the sets really done in the latest finished workout that had any. */
@@ -51,7 +45,7 @@ export async function readLastTime(sql: Sql, exerciseIds: readonly string[]): Pr
   const rows = await sql.getAllAsync<{ data: string }>(
     `WITH latest AS MATERIALIZED (
        SELECT wanted.value AS exerciseId, (
-         SELECT data ->> 'sessionId' FROM records AS done INDEXED BY sets_by_exercise
+         SELECT data ->> 'sessionId' FROM records AS done INDEXED BY done_sets
          WHERE ${IS_SET} AND data ->> 'exerciseId' = wanted.value AND data ->> 'done' AND EXISTS (
            SELECT 1 FROM records WHERE ${IS_SESSION} AND id = done.data ->> 'sessionId'
              AND data ->> 'status' = 'finished'
@@ -69,10 +63,6 @@ export async function readLastTime(sql: Sql, exerciseIds: readonly string[]): Pr
 }
 
 /** The load of the last set done of each exercise, by exercise id. */
-export async function readLastLoads(
-  sql: Sql,
-  exerciseIds: readonly string[],
-): Promise<Record<string, number>> {
-  const sets = await readLastTime(sql, exerciseIds);
-  return Object.fromEntries(sets.map(({ exerciseId, loadKg }) => [exerciseId, loadKg]));
+export function lastLoadsOf(lastTime: readonly SetLog[]): Record<string, number> {
+  return Object.fromEntries(lastTime.map(({ exerciseId, loadKg }) => [exerciseId, loadKg]));
 }

@@ -21,7 +21,7 @@ import { localDayAt } from '@shared/days';
 export function MealsScreen(): ReactElement {
   const navigation = useNavigation();
   const online = useOnline();
-  const read = useLiveRead('mealPlans', loadMealPlanSummaries);
+  const read = useLiveRead('mealPlans', ['mealPlan'], loadMealPlanSummaries);
   return (
     <Screen
       kind="tab"

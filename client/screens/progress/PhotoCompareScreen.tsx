@@ -19,7 +19,7 @@ import { displayedChange } from '@shared/weight/units';
 
 export function PhotoCompareScreen({ navigation }: RouteProps<'PhotoCompare'>): ReactElement {
   const unit = useUnit();
-  const read = useLiveRead('photoEntries', loadPhotoEntries);
+  const read = useLiveRead('photoEntries', ['weightEntry'], loadPhotoEntries);
   const [beforeId, setBeforeId] = useState<string>();
   const [afterId, setAfterId] = useState<string>();
   const entries = read.data ?? [];

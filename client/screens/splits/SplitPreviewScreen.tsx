@@ -25,7 +25,7 @@ export function SplitPreviewScreen({
   const dispatch = useAppDispatch();
   const generation = useGeneration();
   const [split, setSplit] = useState(route.params.split);
-  const loads = useLiveRead(`lastLoads ${JSON.stringify(split.sheets)}`, () =>
+  const loads = useLiveRead(`lastLoads ${JSON.stringify(split.sheets)}`, ['session'], () =>
     loadLastLoads(split),
   ).data;
   const [swapping, setSwapping] = useState<[number, number] | null>(null);

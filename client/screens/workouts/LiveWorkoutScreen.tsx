@@ -9,7 +9,6 @@ import { Button, IconButton } from '@/components/ui/Button';
 import { Confirm } from '@/components/ui/Confirm';
 import { Row } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { ReadFailure } from '@/components/ui/ReadFailure';
 import { Screen } from '@/components/ui/Screen';
 import { GeneratedNotice } from '@/components/workouts/GeneratedNotice';
 import { useAction } from '@/hooks/useAction';
@@ -89,7 +88,7 @@ function LiveWorkout({ workout, onBack }: { workout: Workout; onBack(): void }):
           key={index}
           {...current}
           position={t('live.position', { number: index + 1, total: exercises.length })}
-          lastTime={lastTime}
+          lastTime={lastTime ?? []}
         />
       )}
       {asking && (
@@ -110,16 +109,15 @@ function LiveWorkout({ workout, onBack }: { workout: Workout; onBack(): void }):
 }
 
 export function LiveWorkoutScreen({ navigation }: RouteProps<'LiveWorkout'>): ReactElement {
-  const read = useOpenWorkout();
-  const isOver = read.data === null && !read.isFetching;
+  const workout = useOpenWorkout();
+  const isOver = !workout;
   useEffect(() => {
     if (isOver) navigation.popTo('Tabs');
   }, [isOver, navigation]);
-  if (read.data) return <LiveWorkout workout={read.data} onBack={navigation.goBack} />;
-  return (
-    <Screen kind="page" onBack={navigation.goBack}>
-      <ReadFailure of={read} />
-    </Screen>
+  return workout ? (
+    <LiveWorkout workout={workout} onBack={navigation.goBack} />
+  ) : (
+    <Screen kind="page">{null}</Screen>
   );
 }
 

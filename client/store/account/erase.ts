@@ -2,7 +2,7 @@ import { writeDeviceState, type EraseReason } from '@/lib/database/deviceState';
 import { emptyDatabase, markErased } from '@/lib/database/erase';
 import type { Services } from '@/lib/services';
 
-import { recordsChanged, recordsFailed } from '../recordsSlice';
+import { NO_RECORDS, recordsChanged, recordsFailed } from '../recordsSlice';
 import type { Thunk } from '../store';
 import { eraseBegan } from './accountSlice';
 
@@ -39,7 +39,7 @@ export const eraseDevice =
         await emptyDatabase(sql);
         for (const erase of Object.values(ERASERS)) await erase(services);
         await markErased(sql);
-        dispatch(recordsChanged({ profile: null, goals: [], history: [] }));
+        dispatch(recordsChanged(NO_RECORDS));
       } catch {
         dispatch(recordsFailed('unerased'));
       }

@@ -2,6 +2,7 @@ import type { Owner } from '@/lib/database/deviceState';
 import { readCounts } from '@/lib/database/inventory';
 import { markAll } from '@/lib/database/outbox';
 import type { Intent, Session } from '@shared/accounts/signIn';
+import { RECORD_TYPES } from '@shared/records/sync';
 
 import type { Thunk } from '../store';
 import { syncWanted } from '../sync/syncSlice';
@@ -23,7 +24,11 @@ export const requestCode =
 export const verifyCode =
   (email: string, code: string, intent: Intent): Thunk<Grant> =>
   async (_dispatch, getState, { http, database }) => {
-    const { photo: _photos, profile = 0, ...counts } = await database.use(readCounts);
+    const {
+      photo: _photos,
+      profile = 0,
+      ...counts
+    } = await database.use((sql) => readCounts(sql, RECORD_TYPES));
     const session = await http<Session>('POST', '/auth/verify', { data: { email, code, intent } });
     const { owner } = getState().account;
     // A profile that was never anyone else's is just this user's answers to onboarding.

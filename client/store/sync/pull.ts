@@ -1,12 +1,12 @@
 import { dropUnsyncedProfiles, mergeDownloaded } from '@/lib/database/inbox';
-import { readAll } from '@/lib/database/records';
-import { readHistory } from '@/lib/database/weightEntries';
 import { checkRecord, type PullReply, type SyncRecord } from '@shared/records/sync';
 import type { RecordType } from '@shared/records/types';
 
 import { storeOwner, whileSignedIn } from '../account/owner';
 import { writeAndShow } from '../commit';
+import { readRecords } from '../mirror';
 import { sweepPhotos } from '../photos';
+import { typesStored } from '../revisionsSlice';
 import type { Thunk } from '../store';
 import { syncProgressed } from './syncSlice';
 
@@ -37,31 +37,42 @@ const storePage =
           }),
         );
         for (const { type } of news) changed.add(type);
+        if (news.length > 0) dispatch(typesStored(news));
         if (news.length === 0 && !owner.catchingUp) return;
 
-        // Edits are stamped from the goals and profile in memory, so those follow every page. The
-        // history is long, and is read once at the end.
+        // Edits are stamped from the records in memory, so those follow every page. The history
+        // is long, and is read once at the end.
         const rereadHistory = !more && (changed.has('weightEntry') || owner.catchingUp);
-        const shown = {
-          profile: (await readAll(sql, 'profile')).at(-1) ?? null,
-          goals: await readAll(sql, 'goal'),
-          history: rereadHistory ? await readHistory(sql) : getState().records.history,
-        };
+        const shown = await readRecords(
+          sql,
+          rereadHistory ? undefined : getState().records.history,
+        );
         await dispatch(writeAndShow(sql, shown, []));
       }),
     );
 
-/** Downloads what changed since the stored cursor. Each page is fetched while the last is stored. */
+/** A transaction rewrites much the same pages of each index, however many records it stores. */
+const PAGES_STORED_TOGETHER = 4;
+
+/** Downloads what changed since the stored cursor. Pages are fetched while earlier ones are stored. */
 export const pull =
   (token: string): Thunk =>
   async (dispatch, getState, { http }) => {
-    const fetchPage = (since: string): Promise<PullReply> =>
-      http('GET', '/sync/pull', { token, params: { since } });
+    /** Up to `count` pages as one. After a failure it gives what it has, and the next call meets it. */
+    async function fetchPages(since: string, count: number): Promise<PullReply> {
+      const page = await http<PullReply>('GET', '/sync/pull', { token, params: { since } });
+      if (!page.more || count === 1) return page;
+      const rest = await fetchPages(page.cursor, count - 1).catch(() => null);
+      return rest ? { ...rest, records: [...page.records, ...rest.records] } : page;
+    }
+
     const changed = new Set<RecordType>();
     let done = 0;
-    let page: PullReply | null = await fetchPage(getState().account.owner?.cursor ?? '');
+    let page: PullReply | null = await fetchPages(getState().account.owner?.cursor ?? '', 1);
     while (page) {
-      const next: Promise<PullReply> | null = page.more ? fetchPage(page.cursor) : null;
+      const next: Promise<PullReply> | null = page.more
+        ? fetchPages(page.cursor, PAGES_STORED_TOGETHER)
+        : null;
       // If storing fails, nobody is left to hear of the next page's failure.
       next?.catch(() => undefined);
       await dispatch(storePage(token, page, changed));
