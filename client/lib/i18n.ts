@@ -21,5 +21,16 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-/** The language is fixed at launch, so nothing needs to subscribe to it. */
-export const t = i18n.t;
+const translate = i18n.t as (key: string, values?: object) => string;
+const fixedTexts = new Map<string, string>();
+
+/**
+ * The language is fixed at launch, so nothing needs to subscribe to it, and a text without values
+ * is looked up only once. A lookup takes about as long as drawing the text.
+ */
+export const t = ((key: string, values?: object) => {
+  if (values) return translate(key, values);
+  const text = fixedTexts.get(key) ?? translate(key);
+  fixedTexts.set(key, text);
+  return text;
+}) as typeof i18n.t;

@@ -1,4 +1,4 @@
-import { useId, type ReactElement } from 'react';
+import { memo, useId, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
@@ -18,9 +18,27 @@ export function percentOf(fraction: number): number {
   return fraction < 1 ? Math.min(99, Math.round(fraction * 100)) : 100;
 }
 
+const Gradient = memo(function Gradient(): ReactElement {
+  const id = useId().replace(/\W/g, '');
+  return (
+    <Svg width="100%" height="100%">
+      <Defs>
+        <LinearGradient id={id} x1="0" y1="0" x2="1" y2="0">
+          <Stop offset="0" stopColor={gradient.from} />
+          <Stop offset="1" stopColor={gradient.to} />
+        </LinearGradient>
+      </Defs>
+      <Rect width="100%" height="100%" fill={`url(#${id})`} />
+    </Svg>
+  );
+});
+
+const Notch = memo(function Notch({ at }: { at: number }): ReactElement {
+  return <View style={[useStyles().notch, { left: `${at * 100}%` }]} />;
+});
+
 export function ProgressBar({ label, fraction, notches = [] }: Props): ReactElement {
   const styles = useStyles();
-  const fillId = useId().replace(/\W/g, '');
   return (
     <View
       accessible
@@ -31,17 +49,11 @@ export function ProgressBar({ label, fraction, notches = [] }: Props): ReactElem
       aria-valuenow={percentOf(fraction)}
       style={styles.track}
     >
-      <Svg width="100%" height="100%">
-        <Defs>
-          <LinearGradient id={fillId} x1="0" y1="0" x2="1" y2="0">
-            <Stop offset="0" stopColor={gradient.from} />
-            <Stop offset="1" stopColor={gradient.to} />
-          </LinearGradient>
-        </Defs>
-        <Rect width={`${fraction * 100}%`} height="100%" fill={`url(#${fillId})`} />
-      </Svg>
+      <View style={[styles.fill, { width: `${fraction * 100}%` }]}>
+        {fraction > 0 && <Gradient />}
+      </View>
       {notches.map((at) => (
-        <View key={at} style={[styles.notch, { left: `${at * 100}%` }]} />
+        <Notch key={at} at={at} />
       ))}
     </View>
   );
@@ -54,5 +66,6 @@ const useStyles = paletteStyles((palette) => ({
     borderRadius: radius.round,
     backgroundColor: palette.border,
   },
+  fill: { height: '100%' },
   notch: { position: 'absolute', top: 0, bottom: 0, width: 2, backgroundColor: palette.card },
 }));

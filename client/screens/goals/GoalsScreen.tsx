@@ -40,6 +40,7 @@ export function GoalsScreen({ navigation }: RouteProps<'Goals'>): ReactElement {
       {goals.length > 0 ? (
         <SectionList
           sections={sections}
+          windowSize={5}
           renderSectionHeader={({ section }) => (
             <SectionLabel>{t(`goals.${section.key}`)}</SectionLabel>
           )}
