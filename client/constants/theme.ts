@@ -68,7 +68,7 @@ export const tagColors = {
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radius = { control: 8, card: 16, round: 999 };
-export const size = { button: 52, input: 48, touch: 44, tile: 40, column: 560 };
+export const size = { button: 52, input: 48, touch: 44, tile: 40, thumbnail: 48, column: 560 };
 
 export const fonts = {
   bold: 'Montserrat_700Bold',

@@ -46,16 +46,19 @@ function passesFilters(exercise: Exercise, { muscleGroup, equipment }: ExerciseQ
 export function searchExercises(query: ExerciseQuery): Exercise[] {
   const typed = wordsOf(query.text ?? '').map((word) => SHORT_FORMS.get(word) ?? word);
   const words = typed.map(singular);
+  const together = [words.join('')];
   const found = INDEX.filter(
     ({ exercise, names }) =>
       passesFilters(exercise, query) &&
-      names.some((tails) => matches(tails, words) || matches(tails, [words.join('')])),
+      names.some(
+        (tails) => matches(tails, words) || (words.length > 1 && matches(tails, together)),
+      ),
   );
   const spellings = [typed.join(''), words.join('')];
   const rankOf = ({ exercise, names }: (typeof INDEX)[number]): number => {
     if (names.some(([whole = '']) => spellings.includes(whole))) return 0;
     return exercise.staple ? 1 : 2;
   };
-  if (words.length > 0) found.sort((a, b) => rankOf(a) - rankOf(b));
-  return found.map(({ exercise }) => exercise);
+  const ranked = found.map((one) => ({ ...one, rank: words.length > 0 ? rankOf(one) : 0 }));
+  return ranked.sort((a, b) => a.rank - b.rank).map(({ exercise }) => exercise);
 }

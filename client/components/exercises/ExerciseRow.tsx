@@ -8,6 +8,7 @@ import { exerciseById } from '@shared/exercises';
 import { Row, Stack } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { ExerciseThumbnail } from './ExerciseThumbnail';
 import { MuscleTag } from './MuscleTag';
 
 interface Props {
@@ -22,7 +23,8 @@ export function ExerciseRow({ exerciseId, figure, details, onPress }: Props): Re
   const exercise = exerciseById(exerciseId);
   return (
     <Touchable role="button" onPress={() => onPress()} style={styles.row}>
-      <Stack>
+      <ExerciseThumbnail exerciseId={exerciseId} size={size.thumbnail} />
+      <Stack grow>
         <Row top spread>
           <Text variant="label">{exerciseName(exerciseId)}</Text>
           {figure && (
@@ -43,7 +45,7 @@ export function ExerciseRow({ exerciseId, figure, details, onPress }: Props): Re
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, flexShrink: 1, minHeight: size.touch, justifyContent: 'center' },
+  row: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
   figure: { flexShrink: 0 },
   details: { columnGap: space.sm },
 });

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { Button } from '../ui/Button';
@@ -15,7 +15,7 @@ interface Props<Value> {
   onChange(value: Value | null): void;
 }
 
-export function FilterButton<Value extends string>(props: Props<Value>): ReactElement {
+function Filter<Value extends string>(props: Props<Value>): ReactElement {
   const { title, anyLabel, options, labelOf, value, onChange } = props;
   const [open, setOpen] = useState(false);
   return (
@@ -50,5 +50,8 @@ export function FilterButton<Value extends string>(props: Props<Value>): ReactEl
     </>
   );
 }
+
+// Typing in the search beside it changes none of its props.
+export const FilterButton = memo(Filter) as typeof Filter;
 
 const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { radius, space, tagColors } from '@/constants/theme';
-import { usePalette } from '@/hooks/usePalette';
+import { paletteStyles } from '@/hooks/usePalette';
 import { t } from '@/lib/i18n';
 import type { MuscleGroup } from '@shared/exercises/exercise';
 
@@ -27,17 +27,28 @@ const HUES: Record<MuscleGroup, keyof typeof tagColors> = {
 };
 
 export function MuscleTag({ muscleGroup }: { muscleGroup: MuscleGroup }): ReactElement {
-  const [pale, deep] = tagColors[HUES[muscleGroup]];
-  const [backgroundColor, color] = usePalette().dark ? [deep, pale] : [pale, deep];
+  const hues = useHues();
   return (
-    <View style={[styles.tag, { backgroundColor }]}>
-      <Text variant="caption" style={{ color }}>
-        {t(`muscle.${muscleGroup}`)}
-      </Text>
-    </View>
+    <Text variant="caption" style={[styles.tag, hues[HUES[muscleGroup]]]}>
+      {t(`muscle.${muscleGroup}`)}
+    </Text>
   );
 }
 
+const useHues = paletteStyles(({ dark }) =>
+  Object.fromEntries(
+    Object.entries(tagColors).map(([hue, [pale, deep]]) => [
+      hue,
+      dark ? { backgroundColor: deep, color: pale } : { backgroundColor: pale, color: deep },
+    ]),
+  ),
+);
+
 const styles = StyleSheet.create({
-  tag: { paddingHorizontal: space.sm, paddingVertical: 1, borderRadius: radius.control },
+  tag: {
+    paddingHorizontal: space.sm,
+    paddingVertical: 1,
+    borderRadius: radius.control,
+    overflow: 'hidden',
+  },
 });

@@ -8,11 +8,14 @@ import { exerciseName, setText } from '@/lib/workoutText';
 import { exerciseById } from '@shared/exercises';
 import type { Saved, SetLog } from '@shared/records/types';
 
+import { ExerciseThumbnail } from '../exercises/ExerciseThumbnail';
 import { IconButton } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Row, Stack } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { SetHeadings, SetRow } from './SetRow';
+
+const PICTURE = 64;
 
 interface Props {
   exerciseId: string;
@@ -31,12 +34,13 @@ export function CurrentExercise({ exerciseId, position, sets, lastTime }: Props)
   const active = rows.find(({ done }) => !done);
   return (
     <Card>
-      <Row top>
+      <Row gap="md">
+        <ExerciseThumbnail exerciseId={exerciseId} size={PICTURE} />
         <Stack grow>
           <Text variant="caption" color="accentText">
             {exercise?.perSide ? `${position} · ${t('dose.perSide')}` : position}
           </Text>
-          <Text variant="title" level={2}>
+          <Text variant="heading" level={2}>
             {name}
           </Text>
         </Stack>

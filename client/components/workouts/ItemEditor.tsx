@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { size, space } from '@/constants/theme';
 import type { ItemErrors, ItemField, TypedItem } from '@/hooks/useSheetFields';
 import { useUnit } from '@/hooks/useStore';
 import { t } from '@/lib/i18n';
 import { exerciseName } from '@/lib/workoutText';
 import { exerciseById } from '@shared/exercises';
 
+import { ExerciseThumbnail } from '../exercises/ExerciseThumbnail';
 import { IconButton } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/layout';
@@ -37,29 +39,32 @@ export function ItemEditor({ items, item, errors, onChange }: Props): ReactEleme
 
   return (
     <Card edged>
-      <Row gap="xs">
+      <Row wrap gap="xs">
+        <ExerciseThumbnail exerciseId={item.exerciseId} size={size.thumbnail} />
         <Text variant="subheading" level={2} style={styles.name}>
           {name}
         </Text>
-        {index > 0 && (
+        <Row gap="xs" style={styles.controls}>
+          {index > 0 && (
+            <IconButton
+              icon="arrow-up"
+              label={t('sheet.moveUp', { name })}
+              onPress={() => placeAt(index - 1)}
+            />
+          )}
+          {index < others.length && (
+            <IconButton
+              icon="arrow-down"
+              label={t('sheet.moveDown', { name })}
+              onPress={() => placeAt(index + 1)}
+            />
+          )}
           <IconButton
-            icon="arrow-up"
-            label={t('sheet.moveUp', { name })}
-            onPress={() => placeAt(index - 1)}
+            icon="trash-2"
+            label={t('sheet.remove', { name })}
+            onPress={() => onChange(others)}
           />
-        )}
-        {index < others.length && (
-          <IconButton
-            icon="arrow-down"
-            label={t('sheet.moveDown', { name })}
-            onPress={() => placeAt(index + 1)}
-          />
-        )}
-        <IconButton
-          icon="trash-2"
-          label={t('sheet.remove', { name })}
-          onPress={() => onChange(others)}
-        />
+        </Row>
       </Row>
       <Row wrap top>
         {labels.map(([field, label]) => (
@@ -79,4 +84,9 @@ export function ItemEditor({ items, item, errors, onChange }: Props): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({ name: { flex: 1 }, field: { flexGrow: 1, flexBasis: '40%' } });
+const styles = StyleSheet.create({
+  // On a narrow phone the controls drop below the name, rather than break its words.
+  name: { flexGrow: 1, flexBasis: 104, marginLeft: space.sm },
+  controls: { marginLeft: 'auto' },
+  field: { flexGrow: 1, flexBasis: '40%' },
+});

@@ -1,70 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
 import { nanoid } from '@reduxjs/toolkit';
-import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { FlatList } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCallback, useState, type ReactElement } from 'react';
 
-import { ExerciseRow } from '@/components/exercises/ExerciseRow';
+import { ExerciseGrid } from '@/components/exercises/ExerciseGrid';
 import { FilterButton } from '@/components/exercises/FilterButton';
-import { IconButton } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { Row, Stack } from '@/components/ui/layout';
-import { Screen, screenStyles } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { t } from '@/lib/i18n';
-import { equipmentText } from '@/lib/workoutText';
 import type { RouteProps } from '@/navigation/routes';
-import {
-  EQUIPMENT,
-  MUSCLE_GROUPS,
-  type Equipment,
-  type Exercise,
-  type MuscleGroup,
-} from '@shared/exercises';
+import { EQUIPMENT, MUSCLE_GROUPS, type Equipment, type MuscleGroup } from '@shared/exercises';
 import { searchExercises } from '@shared/exercises/search';
 
-interface ResultProps extends Pick<RouteProps<'Library'>, 'navigation'> {
-  exercise: Exercise;
-  picking: boolean;
-}
+const EQUIPMENT_CHOICES = ['none', ...EQUIPMENT] as const;
+const muscleLabel = (one: MuscleGroup): string => t(`muscle.${one}`);
+const equipmentLabel = (one: Equipment | 'none'): string => t(`equipment.${one}`);
 
-const Result = memo(function Result({ exercise, picking, navigation }: ResultProps): ReactElement {
-  const exerciseId = exercise.id;
-  const showSteps = (): void => navigation.navigate('Exercise', { exerciseId });
-  const pick = (): void =>
-    navigation.popTo('SheetEditor', { picked: { id: nanoid(), exerciseId } }, { merge: true });
-  return (
-    <Card>
-      <Row>
-        <ExerciseRow
-          exerciseId={exerciseId}
-          details={equipmentText(exercise)}
-          onPress={picking ? pick : showSteps}
-        />
-        {picking && (
-          <IconButton
-            icon="info"
-            label={t('library.steps', { name: exercise.name })}
-            onPress={showSteps}
-          />
-        )}
-      </Row>
-    </Card>
+function Library({ picking }: { picking: boolean }): ReactElement {
+  const navigation = useNavigation<RouteProps<'Library'>['navigation']>();
+  const [text, setText] = useState('');
+  const [muscleGroup, setMuscleGroup] = useState<MuscleGroup | null>(null);
+  const [equipment, setEquipment] = useState<Equipment | 'none' | null>(null);
+  const found = searchExercises({ text, muscleGroup, equipment });
+  const open = useCallback(
+    (exerciseId: string) => navigation.navigate('Exercise', { exerciseId }),
+    [navigation],
   );
-});
+  const pick = useCallback(
+    (exerciseId: string) =>
+      navigation.popTo('SheetEditor', { picked: { id: nanoid(), exerciseId } }, { merge: true }),
+    [navigation],
+  );
+
+  return (
+    <ExerciseGrid
+      exercises={found}
+      onOpen={open}
+      onPick={picking ? pick : undefined}
+      header={
+        <Stack gap="sm">
+          <TextField
+            label={t('library.search')}
+            inputMode="search"
+            autoCorrect={false}
+            value={text}
+            onChangeText={setText}
+          />
+          <Row wrap>
+            <FilterButton<MuscleGroup>
+              title={t('library.muscle')}
+              anyLabel={t('library.any')}
+              options={MUSCLE_GROUPS}
+              labelOf={muscleLabel}
+              value={muscleGroup}
+              onChange={setMuscleGroup}
+            />
+            <FilterButton<Equipment | 'none'>
+              title={t('library.equipment')}
+              anyLabel={t('library.any')}
+              options={EQUIPMENT_CHOICES}
+              labelOf={equipmentLabel}
+              value={equipment}
+              onChange={setEquipment}
+            />
+          </Row>
+          <Text variant="caption" color="muted" aria-live="polite">
+            {found.length > 0 ? t('library.count', { count: found.length }) : t('library.none')}
+          </Text>
+        </Stack>
+      }
+    />
+  );
+}
 
 export function LibraryScreen({ route, navigation }: RouteProps<'Library'>): ReactElement {
   const picking = route.params?.picking ?? false;
-  const { bottom } = useSafeAreaInsets();
-  const [typed, setTyped] = useState('');
-  const [muscleGroup, setMuscleGroup] = useState<MuscleGroup | null>(null);
-  const [equipment, setEquipment] = useState<Equipment | 'none' | null>(null);
-  const text = useDeferredValue(typed);
-  const found = useMemo(
-    () => searchExercises({ text, muscleGroup, equipment }),
-    [text, muscleGroup, equipment],
-  );
-
   return (
     <Screen
       kind="page"
@@ -72,50 +83,7 @@ export function LibraryScreen({ route, navigation }: RouteProps<'Library'>): Rea
       title={t(picking ? 'sheet.add' : 'library.title')}
       onClose={navigation.goBack}
     >
-      <FlatList
-        data={found}
-        initialNumToRender={7}
-        windowSize={5}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={screenStyles.content}
-        ListFooterComponent={<Stack style={{ height: bottom }} />}
-        ListHeaderComponent={
-          <Stack gap="sm">
-            <TextField
-              label={t('library.search')}
-              inputMode="search"
-              autoCorrect={false}
-              value={typed}
-              onChangeText={setTyped}
-            />
-            <Row wrap>
-              <FilterButton<MuscleGroup>
-                title={t('library.muscle')}
-                anyLabel={t('library.any')}
-                options={MUSCLE_GROUPS}
-                labelOf={(one) => t(`muscle.${one}`)}
-                value={muscleGroup}
-                onChange={setMuscleGroup}
-              />
-              <FilterButton<Equipment | 'none'>
-                title={t('library.equipment')}
-                anyLabel={t('library.any')}
-                options={['none', ...EQUIPMENT] as const}
-                labelOf={(one) => t(`equipment.${one}`)}
-                value={equipment}
-                onChange={setEquipment}
-              />
-            </Row>
-            <Text variant="caption" color="muted" aria-live="polite">
-              {found.length > 0 ? t('library.count', { count: found.length }) : t('library.none')}
-            </Text>
-          </Stack>
-        }
-        renderItem={({ item }) => (
-          <Result exercise={item} picking={picking} navigation={navigation} />
-        )}
-      />
+      <Library picking={picking} />
     </Screen>
   );
 }
