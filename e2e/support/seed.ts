@@ -8,6 +8,8 @@ import { nodeSql } from '@/testing/nodeSql';
 import { dateOfDay, dayAt, MS_PER_DAY } from '@shared/days';
 import type { Goal, Profile } from '@shared/records/types';
 
+const PART_BYTES = 8_000_000;
+
 export interface Seed {
   now: number;
   /** Any other records. */
@@ -54,10 +56,18 @@ export async function openSeeded(page: Page, url: string, seed: Seed): Promise<v
   await page.goto(url);
   await page.getByRole('button').first().waitFor();
   await page.goto(`${url}/health`);
-  await page.evaluate(async (base64) => {
+  // A long history is more than one message to the browser can carry.
+  const file = sql.native.serialize();
+  const parts = await page.evaluateHandle((): Blob[] => []);
+  for (let start = 0; start < file.length; start += PART_BYTES) {
+    await parts.evaluate(
+      async (blobs, base64) => blobs.push(await (await fetch(`data:;base64,${base64}`)).blob()),
+      file.toString('base64', start, start + PART_BYTES),
+    );
+  }
+  await parts.evaluate(async (blobs) => {
     // Each file in the pool starts with a 4,096-byte header that holds its name.
     const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
-    const bytes = await (await fetch(`data:;base64,${base64}`)).arrayBuffer();
     for await (const name of pool.keys()) {
       const handle = await pool.getFileHandle(name);
       const header = await (await handle.getFile()).slice(0, 4096).arrayBuffer();
@@ -65,12 +75,12 @@ export async function openSeeded(page: Page, url: string, seed: Seed): Promise<v
       for (let tries = 0; tries < 100; tries++) {
         // The app's worker may take a moment to let go of the file.
         const stream = await handle.createWritable().catch(() => null);
-        if (stream) return new Blob([header, bytes]).stream().pipeTo(stream);
+        if (stream) return new Blob([header, ...blobs]).stream().pipeTo(stream);
         await new Promise((resolve) => setTimeout(resolve, 50));
       }
     }
     throw new Error('The database file could not be replaced');
-  }, sql.native.serialize().toString('base64'));
+  });
   await page.goto(url);
 }
 
