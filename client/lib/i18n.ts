@@ -1,5 +1,6 @@
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
+import { shallowEqual } from 'react-redux';
 
 import { en } from '@/locales/en';
 
@@ -22,15 +23,16 @@ void i18n.init({
 });
 
 const translate = i18n.t as (key: string, values?: object) => string;
-const fixedTexts = new Map<string, string>();
+const lastUses = new Map<string, { values?: object; text: string }>();
 
 /**
- * The language is fixed at launch, so nothing needs to subscribe to it, and a text without values
- * is looked up only once. A lookup takes about as long as drawing the text.
+ * The language is fixed at launch, so nothing needs to subscribe to it. A lookup takes about as long
+ * as drawing the text, so it is repeated only when the key's values differ from the last time.
  */
 export const t = ((key: string, values?: object) => {
-  if (values) return translate(key, values);
-  const text = fixedTexts.get(key) ?? translate(key);
-  fixedTexts.set(key, text);
+  const last = lastUses.get(key);
+  if (last && shallowEqual(last.values, values)) return last.text;
+  const text = translate(key, values);
+  lastUses.set(key, { values, text });
   return text;
 }) as typeof i18n.t;
