@@ -33,7 +33,7 @@ export function CurrentExercise({ exerciseId, position, sets, lastTime }: Props)
   const name = exerciseName(exerciseId);
   const active = rows.find(({ done }) => !done);
   return (
-    <Card>
+    <Card atOnce>
       <Row gap="md">
         <ExerciseThumbnail exerciseId={exerciseId} size={PICTURE} />
         <Stack grow>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 
 import { useOpenWorkout } from '@/hooks/useWorkouts';
 import { t } from '@/lib/i18n';
@@ -8,7 +8,8 @@ import { LinkCard } from '../ui/LinkCard';
 
 export function ResumeCard(): ReactElement | null {
   const navigation = useNavigation();
-  const workout = useOpenWorkout();
+  // It lies behind the workout itself, which is drawn first.
+  const workout = useDeferredValue(useOpenWorkout());
   if (!workout) return null;
   const done = workout.sets.filter(({ data }) => data.done).length;
   const value = [

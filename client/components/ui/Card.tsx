@@ -12,12 +12,14 @@ interface Props {
   title?: string;
   /** Draws the amber left edge of a list card. */
   edged?: boolean;
+  /** Skips the fade, for a card that the user is waiting to act on. */
+  atOnce?: boolean;
   onPress?(): void;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-export function Card({ title, edged, onPress, style, children }: Props): ReactElement {
+export function Card({ title, edged, atOnce, onPress, style, children }: Props): ReactElement {
   const styles = useStyles();
   const cardStyle = [styles.card, edged && styles.edged, style];
   const content = (
@@ -30,17 +32,14 @@ export function Card({ title, edged, onPress, style, children }: Props): ReactEl
       {children}
     </>
   );
-  return (
-    <InTurn>
-      {onPress ? (
-        <Touchable role="button" onPress={() => onPress()} style={cardStyle}>
-          {content}
-        </Touchable>
-      ) : (
-        <View style={cardStyle}>{content}</View>
-      )}
-    </InTurn>
+  const card = onPress ? (
+    <Touchable role="button" onPress={() => onPress()} style={cardStyle}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={cardStyle}>{content}</View>
   );
+  return atOnce ? card : <InTurn>{card}</InTurn>;
 }
 
 const useStyles = paletteStyles((palette) => ({
