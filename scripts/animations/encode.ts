@@ -28,7 +28,7 @@ export function writeClip(scene: Scene, path: string): void {
     `-vf scale=${CLIP}:-1:flags=area+accurate_rnd:out_color_matrix=bt709 -pix_fmt yuv420p`,
     '-colorspace bt709 -color_primaries bt709 -color_trc iec61966-2-1',
     // Main is the highest profile that every Android phone must decode.
-    '-c:v libx264 -profile:v main -level 3.1 -preset slower -tune animation -crf 32 -g 999',
+    '-c:v libx264 -profile:v main -level 3.1 -preset slower -tune animation -crf 31 -g 999',
     // The filter drops the encoder's note of its own settings.
     '-threads 1 -bsf:v filter_units=remove_types=6 -movflags +faststart -fflags +bitexact',
     `-metadata comment=${fingerprintOf(scene)}`,
@@ -38,7 +38,7 @@ export function writeClip(scene: Scene, path: string): void {
 
 export function writeThumbnail(scene: Scene, path: string): void {
   const pixels = painterFor(scene, [scene.still], DRAWN)(scene.still);
-  ffmpeg([pixels], DRAWN, `-vf scale=${THUMBNAIL}:-1:flags=area -quality 62`, path);
+  ffmpeg([pixels], DRAWN, `-vf scale=${THUMBNAIL}:-1:flags=area -quality 68`, path);
 }
 
 /** A labelled page of moments from each scene: two scenes a row, or one in more detail. */
