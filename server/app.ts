@@ -1,8 +1,7 @@
-import { join } from 'node:path';
-
 import cors from 'cors';
 import express, { type Express } from 'express';
 
+import { WEB_APP_FOLDER } from './installation';
 import { answerError, noSuchRoute } from './middleware/errors';
 import { privateReplies } from './middleware/headers';
 import { accountRoutes } from './routes/account';
@@ -30,7 +29,7 @@ export function createApp(services: Services): Express {
   app.use('/auth', authRoutes(services));
   app.use('/ai', aiRoutes(services));
   app.use(accountRoutes(services), pageRoutes(services));
-  app.use(webApp(join(__dirname, '../dist/web')));
+  app.use(webApp(WEB_APP_FOLDER));
   app.use(noSuchRoute, answerError);
   return app;
 }

@@ -1,11 +1,12 @@
 import * as z from 'zod';
 
+import { DEFAULT_DATA_DIR } from './installation';
 import { badModelName, modelSettingsSchema } from './services/languageModel/settings';
 
 const schema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   HOST: z.string().default('127.0.0.1'),
-  DATA_DIR: z.string().default('.data'),
+  DATA_DIR: z.string().default(DEFAULT_DATA_DIR),
   PUBLIC_URL: z
     .url({ protocol: /^https?$/ })
     .transform((url) => url.replace(/\/+$/, ''))

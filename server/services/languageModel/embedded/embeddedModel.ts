@@ -1,6 +1,6 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { join } from 'node:path';
+import { programAt } from '../../../installation';
 import { HOUR, MINUTE } from '../../durations';
 import type { LanguageModel, Log, ModelState } from '../model';
 import type { FromWorker, ToWorker, WorkerOptions } from './messages';
@@ -62,9 +62,10 @@ export function embeddedModel({
   }
 
   function startWorker(): void {
+    const { path, execArgv } = programAt(__dirname, 'worker');
     // Its output is dropped, so that no library can print a user's text.
-    worker = fork(join(__dirname, 'worker.ts'), {
-      execArgv: ['--import', 'tsx'],
+    worker = fork(path, {
+      execArgv,
       stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
     })
       .on('message', receive)
