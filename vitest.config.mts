@@ -14,7 +14,7 @@ export default defineConfig(({ mode }) => ({
       ? { include: [REAL_MODEL_TESTS], testTimeout: 600_000, hookTimeout: 600_000 }
       : {
           // Files that render screens end in .test.tsx and run under Jest's phone presets instead.
-          include: ['{client,server,shared}/**/*.test.ts'],
+          include: ['{client,native,server,shared}/**/*.test.ts'],
           exclude: [REAL_MODEL_TESTS],
           testTimeout: 180_000,
         },
