@@ -4,6 +4,80 @@ const prettier = require('eslint-config-prettier');
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 
+/** Node and browsers have these, so no test would notice that Hermes may not. */
+const NOT_IN_HERMES = [
+  ...[
+    'toSorted',
+    'isWellFormed',
+    'toWellFormed',
+    'throwIfAborted',
+    'toArray',
+    'union',
+    'intersection',
+    'difference',
+    'symmetricDifference',
+    'isSubsetOf',
+    'isSupersetOf',
+    'isDisjointFrom',
+  ].map((property) => ({ property })),
+  ...Object.entries({
+    Array: ['fromAsync'],
+    Intl: [
+      'DisplayNames',
+      'DurationFormat',
+      'ListFormat',
+      'Locale',
+      'PluralRules',
+      'RelativeTimeFormat',
+      'Segmenter',
+    ],
+    Iterator: ['from'],
+    Map: ['groupBy'],
+    Object: ['groupBy'],
+    Promise: ['try', 'withResolvers'],
+    RegExp: ['escape'],
+    crypto: ['getRandomValues', 'randomUUID', 'subtle'],
+  }).flatMap(([object, properties]) => properties.map((property) => ({ object, property }))),
+].map((feature) => ({ ...feature, message: 'Hermes may not have it.' }));
+
+/** What is known to work without the files in scripts/unused-modules.js. */
+const BUNDLED_EXPORTS = Object.entries({
+  'react-native-chart-kit/v2': ['LineChart'],
+  'react-native-keyboard-controller': [
+    'KeyboardAwareScrollView',
+    'KeyboardProvider',
+    'KeyboardStickyView',
+  ],
+  'react-native-reanimated': [
+    'default',
+    'Easing',
+    'useAnimatedStyle',
+    'useSharedValue',
+    'withTiming',
+  ],
+  'react-native-svg': [
+    'default',
+    'Circle',
+    'ClipPath',
+    'Defs',
+    'Ellipse',
+    'G',
+    'Line',
+    'LinearGradient',
+    'Path',
+    'Polygon',
+    'Polyline',
+    'Rect',
+    'Stop',
+    'Text',
+  ],
+}).map(([name, allowImportNames]) => ({
+  name,
+  allowImportNames,
+  allowTypeImports: true,
+  message: 'Check that scripts/unused-modules.js leaves it in, then allow it in eslint.config.js.',
+}));
+
 /** Each layer may import only from those after it. */
 function oneWay(root, layers) {
   return layers.slice(1).map((layer, index) => ({
@@ -16,7 +90,7 @@ function oneWay(root, layers) {
 }
 
 module.exports = defineConfig([
-  { ignores: ['dist', '.expo', '.data', 'test-results'] },
+  { ignores: ['dist', '.expo', '.data', 'android', 'ios', 'test-results'] },
   expo,
   prettier,
   {
@@ -63,6 +137,15 @@ module.exports = defineConfig([
         { selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]', message: 'Use the theme.' },
       ],
     },
+  },
+  {
+    files: ['{client,shared}/**/*.{ts,tsx}'],
+    ignores: ['**/*.web.*', ...TESTS],
+    rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
+  },
+  {
+    files: ['client/**/*.{ts,tsx}'],
+    rules: { 'no-restricted-imports': ['error', { paths: BUNDLED_EXPORTS }] },
   },
   { files: ['*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);

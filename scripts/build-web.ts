@@ -6,7 +6,13 @@ import { join } from 'node:path';
 import { runExpo } from './expo';
 
 const SOURCES = ['client', 'shared', 'assets', 'public'];
-const SETTINGS = ['app.json', 'babel.config.js', 'metro.config.js', 'package-lock.json'];
+const SETTINGS = [
+  'app.json',
+  'babel.config.js',
+  'metro.config.js',
+  'scripts/unused-modules.js',
+  'package-lock.json',
+];
 const OUTPUT = 'dist/web';
 const STAMP = 'dist/web.stamp';
 

@@ -69,7 +69,13 @@ async function tryCommand(project: string, home: string): Promise<void> {
   const server = spawn(join(project, 'node_modules', '.bin', NAME), {
     cwd: project,
     stdio: ['ignore', 'pipe', 'inherit'],
-    env: { PATH: process.env.PATH, HOME: home, PORT: '0', AI_MODEL: MODEL },
+    env: {
+      PATH: process.env.PATH,
+      HOME: home,
+      NODE_ENV: 'development',
+      PORT: '0',
+      AI_MODEL: MODEL,
+    },
   });
   const exited = once(server, 'exit');
   try {

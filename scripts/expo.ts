@@ -13,3 +13,11 @@ export async function runExpo(args: string[]): Promise<void> {
   const [code] = await once(startExpo(args), 'exit');
   if (code !== 0) throw new Error(`expo ${args.join(' ')} failed`);
 }
+
+export const PHONES_FOLDER = 'dist/phones';
+
+export function exportPhones(): Promise<void> {
+  // Hermes ships its compiler for x86-64 only on Linux.
+  const flags = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+  return runExpo(['export', '-p', 'ios', '-p', 'android', '--output-dir', PHONES_FOLDER, ...flags]);
+}
