@@ -41,7 +41,7 @@ export const log = (device, kg, { note = null, photo, id } = {}) =>
 
 export const weights = (device) => device.state().records.history.map(({ kg }) => kg);
 
-export const noAnswer = () => new ApiError(0, 'unreachable', 'No answer');
+const noAnswer = () => new ApiError(0, 'unreachable', 'No answer');
 
 /** Applies a fault to the device's calls whose name matches, until the returned function is called. */
 export function breakCalls(device, pattern, fault) {

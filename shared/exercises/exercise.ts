@@ -81,7 +81,7 @@ export const LEVELS = ['beginner', 'intermediate', 'advanced'] as const;
 export type Level = (typeof LEVELS)[number];
 
 /** Lifts that move several joints. They come first in a workout. */
-export const COMPOUND_PATTERNS = [
+const COMPOUND_PATTERNS = [
   'squat',
   'lunge',
   'hinge',

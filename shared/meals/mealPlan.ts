@@ -3,7 +3,7 @@ import { notesSchema } from '../plans/notes';
 import { mealPlanRequestSchema, seedSchema } from './request';
 
 export const DAYS_IN_PLAN = 7;
-export const MAX_MEALS_A_DAY = 7;
+const MAX_MEALS_A_DAY = 7;
 
 export const MEAL_SLOTS = ['breakfast', 'second_breakfast', 'lunch', 'dinner', 'snack'] as const;
 export type MealSlot = (typeof MEAL_SLOTS)[number];

@@ -3,7 +3,7 @@ import * as z from 'zod';
 export const MIN_CALORIES = 1200;
 export const MAX_CALORIES = 4500;
 export const MAX_FREE_TEXT_LENGTH = 500;
-export const MAX_RESTRICTIONS = 24;
+const MAX_RESTRICTIONS = 24;
 
 export const BUDGETS = ['low', 'medium', 'high'] as const;
 export type Budget = (typeof BUDGETS)[number];

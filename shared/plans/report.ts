@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
-export const REPORT_KINDS = ['mealPlan', 'workoutSplit'] as const;
-export const REPORT_REASONS = ['unsafe', 'restrictions', 'quality', 'other'] as const;
+const REPORT_KINDS = ['mealPlan', 'workoutSplit'] as const;
+const REPORT_REASONS = ['unsafe', 'restrictions', 'quality', 'other'] as const;
 export const MAX_REPORT_COMMENT_LENGTH = 500;
 
 const MAX_PLAN_DEPTH = 12;

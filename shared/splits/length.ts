@@ -3,7 +3,7 @@ import type { SplitItem } from './split';
 
 export type Dose = Pick<SplitItem, 'exerciseId' | 'sets' | 'reps' | 'restSec'>;
 
-export const WARM_UP_SECONDS = 300;
+const WARM_UP_SECONDS = 300;
 const SET_UP_SECONDS = 60;
 const SECONDS_PER: Record<Measure, number> = { reps: 3, seconds: 1, minutes: 60 };
 

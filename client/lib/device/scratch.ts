@@ -7,13 +7,7 @@ import type { Scratch } from '../services';
 const EXPORTS = 'exports';
 
 /** Our folder in the cache, and those that the libraries make there for the user's files. */
-export const SCRATCH_FOLDERS = [
-  EXPORTS,
-  'ImagePicker',
-  'ImageManipulator',
-  'DocumentPicker',
-  'Print',
-];
+const SCRATCH_FOLDERS = [EXPORTS, 'ImagePicker', 'ImageManipulator', 'DocumentPicker', 'Print'];
 
 function removeFolder(name: string): void {
   const folder = new Directory(Paths.cache, name);
