@@ -1,5 +1,4 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { timeoutManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import * as picker from 'expo-image-picker';
@@ -8,14 +7,6 @@ import { Platform } from 'react-native';
 import { saveProfile } from './store/profile';
 import { recordsChanged } from './store/recordsSlice';
 import { press, renderApp, see, type } from './testing/renderApp';
-
-// The query cache's five-minute clean-up timers would keep Jest from exiting.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
-  clearTimeout,
-  setInterval,
-  clearInterval,
-});
 
 const onboarded = (device) => device.run(saveProfile({ heightCm: 175 }));
 

@@ -1,12 +1,14 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 
 import { AI_DISCLAIMER } from '@shared/plans/disclaimer';
 
 import { generateMealPlan } from '../server/services/mealPlans/generateMealPlan';
 import { generateSplit } from '../server/services/splits/generateSplit';
+import { t } from './lib/i18n';
 import { saveProfile } from './store/profile';
 import { press, renderApp, see, type } from './testing/renderApp';
 
@@ -35,6 +37,7 @@ it('prints a meal plan, shares it under a readable name and drops the printer’
     html: expect.stringContaining(AI_DISCLAIMER),
     width: 595,
     height: 842,
+    textZoom: 100,
   });
   const [uri, options] = shareAsync.mock.lastCall;
   expect([new File(uri).name, await new File(uri).text(), options.mimeType]).toEqual([
@@ -64,6 +67,43 @@ it('turns six answers into sheets, and starts one', async () => {
   fireEvent.press(screen.getByLabelText('Skip rest'));
   await waitFor(() => expect(device.alertAt).toBeNull());
 });
+
+if (Platform.OS === 'android') {
+  const pressBack = () => act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+  it('goes back one question at a time, and closes the form only from the first', async () => {
+    await open();
+    await press('Workouts');
+    await press('Personalised plan');
+    await press('Next');
+    await see(t('question.location.title'));
+    pressBack();
+    await see(t('question.goal.title'));
+    pressBack();
+    await waitFor(() => expect(screen.queryByText(t('question.goal.title'))).toBeNull());
+  });
+
+  it('goes back from the code to the address', async () => {
+    await open();
+    await press('Settings');
+    await press('Create account');
+    await type('Email', 'sam@example.com');
+    await press('Send code');
+    await type('Code', '1');
+    pressBack();
+    expect(await screen.findByDisplayValue('sam@example.com')).toBeTruthy();
+  });
+
+  it('points to the permission for exact alarms from Android 14', async () => {
+    const version = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
+    const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+    await open();
+    await press('Settings');
+    await press('Rest alerts on time');
+    expect(openSettings).toHaveBeenCalledTimes(1);
+    version.mockRestore();
+  });
+}
 
 it('creates an account and deletes it, back to onboarding', async () => {
   const device = await open();

@@ -1,8 +1,17 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '@/App';
 
 import { fakeDevice } from './fakeDevice';
+
+// The query cache's five-minute clean-up timers would keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
 
 /** Launches the whole app on a fake device, after `prepare` has put records on it. */
 export async function renderApp(prepare = async (device) => {}, options = {}) {

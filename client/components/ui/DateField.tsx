@@ -26,7 +26,8 @@ export interface DateFieldProps extends FieldProps {
 }
 
 function pickerValue({ mode, value, firstDay }: DateFieldProps): Date {
-  if (mode === 'time') return new Date(`2000-01-01T${value}:00`);
+  // On a distant day, Hermes and the native picker can disagree about the zone's offset.
+  if (mode === 'time') return new Date(`${format(new Date(), 'yyyy-MM-dd')}T${value}:00`);
   const day = value ? Math.max(dayOfDate(value), firstDay ?? -Infinity) : firstDay;
   return day === undefined ? new Date() : localNoon(day);
 }

@@ -37,7 +37,11 @@ export function Overlay({ placement, title, onDismiss, children }: Props): React
           onAccessibilityEscape={onDismiss}
           style={[styles.panel, isSheet && [styles.sheet, { paddingBottom: bottom }]]}
         >
-          <ScrollView bounces={false} contentContainerStyle={styles.content}>
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             <Text variant="heading" level={2}>
               {title}
             </Text>

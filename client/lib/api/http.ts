@@ -11,8 +11,9 @@ export type Http = <Reply>(method: string, url: string, call?: Call) => Promise<
 
 const TIMEOUT_MS = 30_000;
 
-export function createHttp(baseURL: string): Http {
+export function createHttp(baseURL: string | null): Http {
   return async <Reply>(method: string, url: string, { token, ...config }: Call = {}) => {
+    if (baseURL === null) throw new ApiError(0, 'no_server', 'This build has no server');
     try {
       const headers = token ? { Authorization: `Bearer ${token}` } : {};
       const options = { baseURL, method, url, headers, timeout: TIMEOUT_MS, ...config };

@@ -31,7 +31,8 @@ async function schedule(date: number): Promise<void> {
     });
   }
   const known = await getPermissionsAsync();
-  const { granted } = known.status === 'undetermined' ? await requestPermissionsAsync() : known;
+  // Android reports "denied" even before it has asked, so the status says nothing.
+  const { granted } = !known.granted && known.canAskAgain ? await requestPermissionsAsync() : known;
   if (!granted || date <= Date.now()) return;
   // With no handler set, it shows only in the background. In front, the app chimes instead.
   await scheduleNotificationAsync({

@@ -28,13 +28,21 @@ async function redraw(uri: string): Promise<string> {
   return saved.uri;
 }
 
+/** Below Android 10, launching the camera asks for storage as well, and throws at a refusal. */
+function asDenial(error: { code?: string }): 'cameraDenied' {
+  if (error.code !== 'ERR_USER_REJECTED_PERMISSIONS') throw error;
+  return 'cameraDenied';
+}
+
 /** The system's library picker needs no permission, so only the camera asks for one. */
 export async function pickPhoto(source: PhotoSource): Promise<PickedPhoto> {
   if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) {
     return 'cameraDenied';
   }
   const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-  const original = (await launch({ mediaTypes: ['images'], exif: false })).assets?.[0];
+  const picked = await launch({ mediaTypes: ['images'], exif: false }).catch(asDenial);
+  if (picked === 'cameraDenied') return picked;
+  const original = picked.assets?.[0];
   if (!original) return 'cancelled';
   try {
     return { uri: await redraw(original.uri) };

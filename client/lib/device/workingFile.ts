@@ -7,6 +7,7 @@ export function discardFile(uri: string): void {
   if (file.exists) file.delete();
 }
 
-export function readText(uri: string): Promise<string> {
-  return new File(uri).text();
+/** The file's own `text()` throws on iOS at the first byte that is not UTF-8. */
+export async function readText(uri: string): Promise<string> {
+  return new TextDecoder().decode(await new File(uri).bytes());
 }

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useSignIn } from '@/hooks/useSignIn';
 import { t } from '@/lib/i18n';
 import type { RouteProps } from '@/navigation/routes';
@@ -17,6 +18,7 @@ export function SignInScreen({ route, navigation }: RouteProps<'SignIn'>): React
   const [email, setEmail] = useState('');
   const [code, setCode] = useState('');
   const question = step.name === 'upload' ? step.grant.question : null;
+  useAndroidBack(step.name === 'email' ? null : signIn.startOver);
 
   const next = {
     email: { label: t('signIn.sendCode'), onPress: () => signIn.sendCode(email) },

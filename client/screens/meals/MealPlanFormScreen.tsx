@@ -13,6 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useGeneration } from '@/hooks/useGeneration';
 import { useMealFields } from '@/hooks/useMealFields';
 import { useAppDispatch } from '@/hooks/useStore';
@@ -25,6 +26,7 @@ export function MealPlanFormScreen({ navigation }: RouteProps<'MealPlanForm'>): 
   const dispatch = useAppDispatch();
   const generation = useGeneration();
   const { values, setter, suggestion, calories, errors, submit } = useMealFields();
+  useAndroidBack(generation.busy ? generation.cancel : null);
 
   function generate(): void {
     const request = submit();

@@ -5,6 +5,7 @@ import { BackupCard } from '@/components/account/BackupCard';
 import { DownloadData } from '@/components/account/DownloadData';
 import { SignedOutNotice } from '@/components/account/SignedOutNotice';
 import { SignInInvitation } from '@/components/account/SignInInvitation';
+import { PunctualAlerts } from '@/components/live/PunctualAlerts';
 import { ProfileSettings } from '@/components/profile/ProfileSettings';
 import { SectionLabel } from '@/components/ui/layout';
 import { LinkCard } from '@/components/ui/LinkCard';
@@ -20,6 +21,7 @@ export function SettingsScreen(): ReactElement {
     <Screen kind="tab" title={t('tabs.Settings')}>
       <SectionLabel>{t('settings.you')}</SectionLabel>
       <ProfileSettings />
+      <PunctualAlerts />
       <SectionLabel>{t('settings.account')}</SectionLabel>
       <SignedOutNotice />
       {signedIn ? <BackupCard /> : <SignInInvitation />}

@@ -9,6 +9,7 @@ import { Row, Stack } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/Screen';
 import { StepDashes } from '@/components/ui/StepDashes';
 import { Text } from '@/components/ui/Text';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useGeneration } from '@/hooks/useGeneration';
 import { useSplitAnswers } from '@/hooks/useSplitAnswers';
@@ -24,6 +25,8 @@ export function SplitQuestionsScreen({ navigation }: RouteProps<'SplitQuestions'
   const { question, position, total } = form;
   const isLast = position === total - 1;
   useAnnouncement(t(`question.${question}.title`));
+  const stepBack = position > 0 ? form.back : null;
+  useAndroidBack(generation.busy ? generation.cancel : stepBack);
 
   function next(): void {
     const request = form.next();
