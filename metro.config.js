@@ -4,6 +4,9 @@ const { isUnused } = require('./scripts/unused-modules');
 
 const config = getDefaultConfig(__dirname);
 
+// The address is written into the compiled files, and the cache would keep an earlier one.
+config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? '';
+
 // SQLite in a browser is WebAssembly.
 config.resolver.assetExts.push('wasm');
 
