@@ -1,11 +1,11 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 
-/** Starts Expo's command line, kept off the network. */
+/** Starts Expo's command line, by default with no Expo account or telemetry. */
 export function startExpo(args: string[], env: Record<string, string> = {}): ChildProcess {
   return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     stdio: 'inherit',
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env, ...env },
   });
 }
 

@@ -32,3 +32,6 @@ jest.mock('expo-network', () => ({ useNetworkState: () => ({ isConnected: true }
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('expo-audio', () => ({}));
+
+// Hermes lacks it, so on a phone i18next falls back to its own rule of one and other.
+delete Intl.PluralRules;
