@@ -2,14 +2,11 @@
 import { execSync } from 'node:child_process';
 import { existsSync, realpathSync } from 'node:fs';
 
-const { npm_command: command = '', npm_config_global: isGlobal, INIT_CWD = '.' } = process.env;
-const project = process.env.npm_config_local_prefix ?? INIT_CWD;
-
 // It also runs after a checkout's own `npm ci` or `npm install`, which need no build.
 const isOwnInstall =
-  !['pack', 'publish'].includes(command) &&
-  isGlobal !== 'true' &&
-  realpathSync(project) === realpathSync('.');
+  !['pack', 'publish'].includes(process.env.npm_command ?? '') &&
+  process.env.npm_config_global !== 'true' &&
+  realpathSync(process.env.npm_config_local_prefix ?? '.') === realpathSync('.');
 
 /** Callers of `npm pack` read the archive's name from its standard output. */
 const run = (/** @type {string} */ line) => execSync(line, { stdio: ['ignore', 2, 2] });
