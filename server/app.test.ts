@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import request from 'supertest';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 
 import { readSettings } from './settings';
 import { startTestServer } from './testing';
-import { entries, entry, signUp } from './testing/api';
-import { refusalOf } from './testing/fixture';
+import { entries, entry, getPhoto, signUp } from './testing/api';
+import { captureConsole, refusalOf, serverForTest } from './testing/fixture';
+import { fullAccount } from './testing/remains';
 
 let server, user;
 beforeAll(async () => {
@@ -47,6 +48,63 @@ test('no value in any field of a record fails a push', async () => {
   await user.pull().expect(200);
 });
 
+test('the character NUL fails no request', async () => {
+  const record = entry({ photoRemoteKey: 'a\0' });
+  await user.push([record]).expect(200, { rejected: [], missingPhotos: [record.id] });
+  expect(await user.pullAll()).toContainEqual(record);
+  await user.call('get', '/photos/%00/url').expect(404);
+  const report = { kind: 'mealPlan', reason: 'other', comment: 'a\0', plan: { note: '\0' } };
+  await user.call('post', '/ai/reports').send(report).expect(204);
+});
+
+test.each(['/health', '/privacy', '/nowhere'])('%s has the security headers', async (path) => {
+  const { headers } = await request(server.url).get(path);
+  expect(headers).toMatchObject({
+    'content-security-policy': expect.stringContaining("frame-ancestors 'none'"),
+    'strict-transport-security': 'max-age=31536000',
+    'referrer-policy': 'no-referrer',
+    'x-content-type-options': 'nosniff',
+  });
+});
+
+test('the browser app may connect to PUBLIC_URL, and to no other server', async () => {
+  const { url } = await serverForTest({ settings: { PUBLIC_URL: 'https://example.com/tracker' } });
+  await request(url)
+    .get('/health')
+    .expect('Content-Security-Policy', /connect-src 'self' blob: data: https:\/\/example.com;/);
+});
+
+test('the log is JSON, with the pattern of each route and nothing of the user', async () => {
+  const printed = captureConsole();
+  const logged = await serverForTest({ settings: { LOG_REQUESTS: 'true' } });
+  const ada = await fullAccount(logged, 'ada');
+  const download = await ada.photoUrl(ada.attached);
+  await ada.call('get', `/${ada.email}`).expect(404);
+  vi.spyOn(logged.services.photoStore, 'get').mockRejectedValue(new Error(ada.email));
+  await getPhoto(download).expect(500);
+  await ada.deleteAccount().expect(204);
+  await expect.poll(printed).toContain('DELETE /account');
+
+  const lines = printed()
+    .split('\n')
+    .map((line) => JSON.parse(line));
+  for (const line of [
+    { level: 'info', route: 'POST /sync/push', status: 200, ms: expect.any(Number) },
+    { route: 'GET /photos/:key/url' },
+    { route: 'GET (no route)', status: 404 },
+    { level: 'error', msg: 'GET /photos/:key failed', error: 'Error' },
+  ]) {
+    expect(lines).toContainEqual(expect.objectContaining(line));
+  }
+  const secrets = [
+    ...ada.traces,
+    ada.token,
+    new URL(download).searchParams.get('signature'),
+    '127.0.0.1',
+  ];
+  expect(secrets.filter((secret) => printed().includes(secret))).toEqual([]);
+});
+
 test.each([
   ['post', '/auth/signout'],
   ['delete', '/account'],
@@ -84,8 +142,10 @@ test.each([
   [{ PUBLIC_URL: 'example.com' }, /PUBLIC_URL/],
   [{ NODE_ENV: 'production' }, /SMTP_URL.*MAIL_FROM/],
   [{ SMTP_URL: 'smtp://127.0.0.1' }, /MAIL_FROM/],
-  [{ DATABASE_URL: 'postgres://127.0.0.1' }, /DATABASE_URL: Not supported/],
-  [{ S3_BUCKET: 'photos' }, /S3_BUCKET: Not supported/],
+  [{ DATABASE_URL: 'mysql://127.0.0.1' }, /DATABASE_URL/],
+  [{ S3_BUCKET: 'photos' }, /DATABASE_URL.*S3_ENDPOINT.*S3_ACCESS_KEY_ID.*S3_SECRET/],
+  [{ USER_PHOTOS_MB: '0' }, /USER_PHOTOS_MB/],
+  [{ LOG_REQUESTS: 'perhaps' }, /LOG_REQUESTS/],
 ])('the settings %j stop the start', (environment, message) => {
   expect(() => readSettings(environment)).toThrow(message);
 });

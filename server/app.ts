@@ -4,7 +4,8 @@ import cors from 'cors';
 import express, { type Express } from 'express';
 
 import { answerError, noSuchRoute } from './middleware/errors';
-import { privateReplies } from './middleware/headers';
+import { privateReplies, securityHeaders } from './middleware/headers';
+import { logRequests } from './middleware/requestLog';
 import { accountRoutes } from './routes/account';
 import { aiRoutes } from './routes/ai';
 import { authRoutes } from './routes/auth';
@@ -19,8 +20,10 @@ export function createApp(services: Services): Express {
   app.disable('x-powered-by');
   app.disable('etag');
   app.set('trust proxy', services.settings.TRUST_PROXY);
+  if (services.settings.LOG_REQUESTS) app.use(logRequests);
+  app.use(securityHeaders(services.settings), privateReplies);
   // Any origin may call: a request proves itself with a bearer token, never with a cookie.
-  app.use(cors({ exposedHeaders: 'Retry-After', maxAge: 7200 }), privateReplies);
+  app.use(cors({ exposedHeaders: 'Retry-After', maxAge: 7200 }));
 
   app.get('/health', (_request, response) =>
     response.json({ status: 'ok', model: services.engine.state() }),

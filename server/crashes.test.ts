@@ -1,40 +1,24 @@
-import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { request as rawRequest } from 'node:http';
 
 import request from 'supertest';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 
+import { MAIL_RETRY_MS } from './services/deletion/confirmationMail';
 import { entries, getPhoto, jpeg, putPhoto, signUp } from './testing/api';
-import { refusalOf, serverForTest } from './testing/fixture';
-import { fullAccount, remainsOf } from './testing/remains';
+import { refusalOf, serverForTest, storageForTest } from './testing/fixture';
+import { fullAccount } from './testing/remains';
+import { serverProcess } from './testing/serverProcess';
 
 async function doomedServer(CRASH_AT = '') {
-  const DATA_DIR = mkdtempSync(join(tmpdir(), 'tracker-'));
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/testing/crashingServer.ts'], {
-    env: { PATH: process.env.PATH, PORT: '0', AI_MODEL: 'off', DATA_DIR, CRASH_AT },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  const exited = once(child, 'exit');
-  onTestFinished(async () => {
-    child.kill('SIGKILL');
-    await exited;
-    rmSync(DATA_DIR, { recursive: true });
-  });
-  let output = '';
-  child.stdout.on('data', (chunk) => (output += chunk));
-  const printed = (pattern) => vi.waitUntil(() => pattern.exec(output), { timeout: 30_000 });
+  const storage = await storageForTest();
   const server = {
-    url: (await printed(/running at (\S+)/))[1],
-    dataDir: DATA_DIR,
-    printed,
-    lastCode: (email) => output.match(new RegExp(`Sign-in code for ${email}: (\\d{6})`))?.[1],
-    kill: () => child.kill('SIGKILL'),
+    ...(await serverProcess({ ...storage.settings, CRASH_AT }, 'server/testing/crashingServer.ts')),
     async restartAfterDeath() {
-      expect((await exited)[1]).toBe('SIGKILL');
-      server.url = (await serverForTest({ settings: { DATA_DIR } })).url;
+      expect((await server.exited)[1]).toBe('SIGKILL');
+      const next = await serverForTest({ storage, now: () => Date.now() + MAIL_RETRY_MS });
+      Object.assign(server, { url: next.url, remainsOf: next.remainsOf });
+      return next;
     },
   };
   return server;
@@ -76,12 +60,43 @@ test.each(['after the commit', 'among the photos', 'before the scrub'])(
     const user = await fullAccount(server, 'ada');
     await expect(user.deleteAccount()).rejects.toThrow();
     await server.restartAfterDeath();
-    expect(remainsOf(user.traces, server.dataDir)).toEqual([]);
+    expect(await server.remainsOf(user.traces)).toEqual([]);
     expect(refusalOf(await user.pull())).toEqual([401, 'account_deleted']);
     await user.deleteAccount().expect(204);
     await request(server.url).get('/health').expect(200);
   },
 );
+
+test('kill -9 before the confirmation is mailed leaves it to the next start', async () => {
+  const server = await doomedServer('before the mail');
+  const user = await fullAccount(server, 'ada');
+  await expect(user.deleteAccount()).rejects.toThrow();
+  const { deletionMails } = await server.restartAfterDeath();
+  expect(deletionMails).toEqual([user.email]);
+  expect(await server.remainsOf(user.traces)).toEqual([]);
+});
+
+test('SIGTERM lets a push that has begun finish, takes no new request, and exits cleanly', async () => {
+  const storage = await storageForTest();
+  const server = await serverProcess(storage.settings);
+  const user = await signUp(server);
+  const records = entries(5);
+  const headers = {
+    authorization: `Bearer ${user.token}`,
+    'content-type': 'application/json',
+    expect: '100-continue',
+  };
+  const slowPush = rawRequest(`${server.url}/sync/push`, { method: 'POST', headers });
+  await once(slowPush, 'continue');
+  server.kill('SIGTERM');
+  await server.printed(/Stopping/);
+  await expect.poll(() => user.pull().catch(String), { timeout: 10_000 }).toMatch('ECONNREFUSED');
+  const [reply] = await once(slowPush.end(JSON.stringify({ records })), 'response');
+  expect(reply.resume()).toMatchObject({ statusCode: 200, headers: { connection: 'close' } });
+  expect(await server.exited).toEqual([0, null]);
+  server.url = (await serverForTest({ storage })).url;
+  expect(await user.pullAll()).toEqual(records);
+});
 
 test('kill -9 in an upload that lands after the deletion leaves no file', async () => {
   const server = await doomedServer('in a late upload');
@@ -90,5 +105,5 @@ test('kill -9 in an upload that lands after the deletion leaves no file', async 
   await server.printed(/Holding the upload/);
   await Promise.allSettled([user.deleteAccount(), upload]);
   await server.restartAfterDeath();
-  expect(remainsOf([...user.traces, 'late pixels'], server.dataDir)).toEqual([]);
+  expect(await server.remainsOf([...user.traces, 'late pixels'])).toEqual([]);
 });

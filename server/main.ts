@@ -1,12 +1,6 @@
-import { readSettings } from './settings';
-import { start } from './start';
+import { runCommand } from './commands';
 
-async function main(): Promise<void> {
-  const { url } = await start(readSettings(process.env));
-  console.log(`Weight Workout Tracker is running at ${url}`);
-}
-
-main().catch((error: Error) => {
+runCommand(process.argv.slice(2)).catch((error: Error) => {
   console.error(error.message);
   process.exit(1);
 });

@@ -1,20 +1,17 @@
-import { once } from 'node:events';
-import { mkdirSync } from 'node:fs';
-import type { AddressInfo } from 'node:net';
-import { join } from 'node:path';
-
 import { createApp } from './app';
-import { openSqlite } from './database/sqlite';
+import { listen } from './listen';
+import { createBackground } from './services/background';
 import { createCleanup } from './services/deletion/cleanup';
-import { keyedHashFrom } from './services/hashing';
+import { keyedHashWith } from './services/hashing';
 import { startHousekeeping } from './services/housekeeping';
 import { createEngine, type Engine, openModel } from './services/languageModel';
 import { createMailer, type Mailer } from './services/mailer';
 import { MEAL_QUESTIONS } from './services/mealPlans';
-import { SPLIT_QUESTIONS } from './services/splits';
-import { folderStore, type PhotoStore } from './services/photos/photoStore';
+import type { PhotoStore } from './services/photos/photoStore';
 import type { Services } from './services/services';
+import { SPLIT_QUESTIONS } from './services/splits';
 import type { Settings } from './settings';
+import { openStores } from './stores';
 
 /** What a test may replace. */
 export interface Overrides {
@@ -27,43 +24,38 @@ export interface Overrides {
 export interface Started {
   url: string;
   services: Services;
+  /** Finishes the requests and the housekeeping under way, then closes the stores. */
   stop(): Promise<void>;
 }
 
-async function openServices(settings: Settings, overrides: Overrides): Promise<Services> {
-  const inDataDir = (name: string): string => join(settings.DATA_DIR, name);
-  mkdirSync(settings.DATA_DIR, { recursive: true, mode: 0o700 });
-  const database = await openSqlite(inDataDir('tracker.sqlite'));
-  const photoStore = overrides.photoStore ?? folderStore(inDataDir('photos'));
+export async function openServices(settings: Settings, overrides: Overrides): Promise<Services> {
+  const { signingKey, photoStore: ownStore, ...database } = await openStores(settings);
+  const photoStore = overrides.photoStore ?? ownStore;
+  const background = createBackground();
   return {
     ...database,
     settings,
     photoStore,
+    background,
     now: overrides.now ?? Date.now,
     mailer: overrides.mailer ?? createMailer(settings),
-    keyedHash: keyedHashFrom(inDataDir('signing.key')),
+    keyedHash: keyedHashWith(signingKey),
     engine:
       overrides.engine ??
       createEngine(openModel(settings, [...MEAL_QUESTIONS, ...SPLIT_QUESTIONS])),
-    cleanUp: createCleanup(database, photoStore),
+    cleanUp: createCleanup(database, photoStore, background),
   };
 }
 
-/** Opens the stores, finishes whatever a crash left undone, and listens. */
+export async function closeServices({ background, engine, db }: Services): Promise<void> {
+  await Promise.all([background.stop(), engine.close()]);
+  await db.destroy();
+}
+
+/** Opens the stores, listens, and sets about whatever a crash left undone. */
 export async function start(settings: Settings, overrides: Overrides = {}): Promise<Started> {
   const services = await openServices(settings, overrides);
-  const stopHousekeeping = await startHousekeeping(services);
-  const server = createApp(services).listen(settings.PORT, settings.HOST);
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  return {
-    url: `http://${settings.HOST}:${port}`,
-    services,
-    async stop() {
-      const closed = once(server.close(), 'close');
-      server.closeAllConnections();
-      await Promise.all([closed, stopHousekeeping(), services.engine.close()]);
-      await services.db.destroy();
-    },
-  };
+  const { url, close } = await listen(createApp(services), settings);
+  startHousekeeping(services);
+  return { url, services, stop: () => close().then(() => closeServices(services)) };
 }

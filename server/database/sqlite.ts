@@ -1,8 +1,9 @@
 import { appendFileSync } from 'node:fs';
 
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteDialect } from 'kysely';
+import { Kysely, SqliteAdapter, SqliteDialect } from 'kysely';
 
+import { groupCommits } from './groupCommits';
 import { migrate } from './migrations';
 import type { Database, Effort, Tables } from './tables';
 
@@ -45,6 +46,24 @@ function reuseStatements(sqlite: Sqlite.Database): void {
   }) as Sqlite.Database['prepare'];
 }
 
+/** Copies the database as it was at one instant, while a server goes on writing to it. */
+export function copySqlite(file: string, copy: string): void {
+  appendFileSync(copy, '', { mode: 0o600 });
+  const sqlite = new Sqlite(file, { readonly: true, timeout: 600_000 });
+  try {
+    sqlite.prepare('VACUUM INTO ?').run(copy);
+  } finally {
+    sqlite.close();
+  }
+}
+
+/** SQLite can undo a change of schema, which Kysely doesn't assume. A migration is then atomic. */
+class AtomicAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
 export async function openSqlite(file: string): Promise<Database> {
   // SQLite gives its other files the mode of this one.
   appendFileSync(file, '', { mode: 0o600 });
@@ -54,11 +73,18 @@ export async function openSqlite(file: string): Promise<Database> {
   sqlite.pragma('secure_delete = ON');
   sqlite.pragma('foreign_keys = ON');
   sqlite.pragma('wal_autocheckpoint = 4000');
-  // Each many-row insert keeps an undo journal, which would otherwise spill into a file.
-  sqlite.pragma('temp_store = MEMORY');
   reuseStatements(sqlite);
-  const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database: sqlite }) });
+  const dialect = new SqliteDialect({ database: sqlite });
+  dialect.createAdapter = () => new AtomicAdapter();
+  const db = new Kysely<Tables>({ dialect });
   await migrate(db);
-  // Holding the one connection keeps the scrub out of anybody's transaction.
-  return { db, scrub: (effort) => db.connection().execute(async () => scrub(sqlite, effort)) };
+  // Each many-row insert keeps an undo journal, which would otherwise spill into a file. A
+  // migration's can be as large as the database, so this comes after.
+  sqlite.pragma('temp_store = MEMORY');
+  return {
+    db,
+    commit: groupCommits(db),
+    // Holding the one connection keeps the scrub out of anybody's transaction.
+    scrub: (effort) => db.connection().execute(async () => scrub(sqlite, effort)),
+  };
 }

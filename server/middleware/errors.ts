@@ -2,6 +2,7 @@ import type { ErrorRequestHandler, Request, RequestHandler, Response } from 'exp
 
 import { logFailure } from '../services/log';
 import { Refusal } from '../services/refusal';
+import { routeOf } from './requestLog';
 
 /** Express's own messages can quote the body, so they are replaced. */
 function asRefusal(error: unknown, request: Request): Refusal {
@@ -18,7 +19,7 @@ function asRefusal(error: unknown, request: Request): Refusal {
     const part = error instanceof URIError ? 'path' : 'body';
     return new Refusal('invalid_request', `${part}: Could not be read`);
   }
-  logFailure(`${request.method} ${request.route?.path ?? 'request'}`, error);
+  logFailure(routeOf(request), error);
   return new Refusal('internal', 'Something went wrong on the server. Try again.');
 }
 

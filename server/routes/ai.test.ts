@@ -1,7 +1,3 @@
-import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
-
 import request from 'supertest';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
@@ -12,6 +8,7 @@ import { createEngine } from '../services/languageModel';
 import { neverAnswers, scriptedModel } from '../services/languageModel/testing/standIns';
 import { listReports, MAX_STORED_REPORTS, saveReport } from '../services/planReports';
 import { startTestServer } from '../testing';
+import { command } from '../testing/serverProcess';
 
 const ANSWERS = { calories: 2000, restrictions: ['vegetarian'], budget: 'low' };
 const REPORT = { kind: 'mealPlan', reason: 'unsafe', plan: { calories: 2000 } };
@@ -58,10 +55,8 @@ describe('meal plans', () => {
     const model = scriptedModel(({ input }) => Promise.reject(new Error(input)));
     const { server, plan } = await serve({ engine: createEngine(model) });
     await plan({ restrictions: ['no zorblax'] });
-    const files = readdirSync(server.dataDir, { withFileTypes: true })
-      .filter((entry) => entry.isFile())
-      .map(({ name }) => readFileSync(join(server.dataDir, name), 'latin1'));
-    expect([...files, ...logs.map((log) => log.mock.calls)].join()).not.toContain('zorblax');
+    expect(await server.remainsOf(['zorblax'])).toEqual([]);
+    expect(logs.map((log) => log.mock.calls).join()).not.toContain('zorblax');
   });
 
   it('are limited each day', async () => {
@@ -128,13 +123,9 @@ describe('reports', () => {
     const { server, post } = await serve();
     const text = 'crème\u001b[2J\u009b31m\u202e\r\nforged';
     await post('reports', { ...REPORT, comment: text, plan: { [text]: text } }).expect(204);
-    const run = (...names) =>
-      execFileSync(process.execPath, ['--import', 'tsx', 'scripts/reports.ts', ...names], {
-        env: { DATA_DIR: server.dataDir },
-        encoding: 'utf8',
-      });
+    const run = (...id) => command(server.storage.settings, 'reports', ...id);
     const shown = String.raw`"crème\u001b[2J\u009b31m\u202e\r\nforged"`;
-    expect(run()).toContain(`mealPlan\tunsafe\t${shown}\n`);
-    expect(run('1')).toContain(`${shown}: ${shown}`);
+    expect(await run()).toContain(`mealPlan\tunsafe\t${shown}\n`);
+    expect(await run('1')).toContain(`${shown}: ${shown}`);
   });
 });

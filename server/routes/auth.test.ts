@@ -5,7 +5,9 @@ import { SMTPServer } from 'smtp-server';
 import request from 'supertest';
 import { expect, onTestFinished, test } from 'vitest';
 
-import { MINUTE } from '../services/durations';
+import { TOKEN_LIFE_MS } from '../services/accounts/tokens';
+import { DAY, MINUTE } from '../services/durations';
+import { sweep } from '../services/housekeeping';
 import { askForCode, signUp, verify } from '../testing/api';
 import { captureConsole, refusalOf, serverForTest } from '../testing/fixture';
 
@@ -90,6 +92,21 @@ test('signing out ends one device only', async () => {
   await phone.call('post', '/auth/signout').expect(204);
   expect(refusalOf(await phone.deleteAccount())).toEqual([401, 'unauthorized']);
   await tablet.pull().expect(200);
+});
+
+test('a token ends after a year without use, and is then swept', async () => {
+  const server = await serverForTest();
+  const [phone, drawer] = [await signUp(server, ADA), await signUp(server, ADA)];
+  server.skip(TOKEN_LIFE_MS - DAY);
+  await phone.pull().expect(200);
+  await askForCode(server, ADA);
+  server.skip(DAY);
+  expect(refusalOf(await drawer.pull())).toEqual([401, 'unauthorized']);
+  await phone.pull().expect(200);
+  await sweep(server.services);
+  const rowsOf = (table) => server.services.db.selectFrom(table).selectAll().execute();
+  expect(await rowsOf('tokens')).toHaveLength(1);
+  expect(await rowsOf('sign_in_codes')).toEqual([]);
 });
 
 test('the code and the confirmation go through a real SMTP server', async () => {

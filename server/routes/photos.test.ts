@@ -6,10 +6,11 @@ import { PHOTO_MAX_BYTES } from '../services/photos/photos';
 import { URL_LIFE_MS } from '../services/photos/signedUrls';
 import { entry, getPhoto, jpeg, later, putPhoto, signUp, tombstone } from '../testing/api';
 import { captureConsole, refusalOf, serverForTest } from '../testing/fixture';
+import { keysIn } from '../testing/storage';
 
 async function setUp(options) {
   const server = await serverForTest(options);
-  return { server, user: await signUp(server), stored: () => server.services.photoStore.keys() };
+  return { server, user: await signUp(server), stored: () => keysIn(server.services.photoStore) };
 }
 
 test('a photo comes back uncached, to its owner alone', async () => {

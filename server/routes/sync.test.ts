@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { lookupOf } from '../database/lookup';
 import { entries, entry, later, signUp, STAMP, tombstone } from '../testing/api';
 import { serverForTest } from '../testing/fixture';
 
@@ -104,6 +105,19 @@ test('a cursor from the future starts again', async () => {
   const user = await newUser();
   await user.push(entries(2));
   expect(await user.pullAll('999')).toHaveLength(2);
+});
+
+test('records that share a lookup, or an id, stay apart', async () => {
+  const user = await newUser();
+  const seen = new Map();
+  let id;
+  while (!seen.has(lookupOf(user.userId, (id = randomUUID()))))
+    seen.set(lookupOf(user.userId, id), id);
+  const first = entry({}, { id });
+  const second = entry({}, { id: seen.get(lookupOf(user.userId, id)) });
+  const sheet = { ...recordOf('sheet', { name: 'Legs', source: 'manual', dayLabel: null }), id };
+  for (const record of [first, second, sheet, tombstone(first)]) await user.push([record]);
+  expect(await user.pullAll()).toEqual([second, sheet, tombstone(first)]);
 });
 
 test('users who share a record id neither see nor change each other', async () => {

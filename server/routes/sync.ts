@@ -7,7 +7,7 @@ import { signedIn, userIdOf } from '../middleware/bearer';
 import { checked, jsonBody } from '../middleware/input';
 import type { Services } from '../services/services';
 import { pull } from '../services/sync/pull';
-import { createPush } from '../services/sync/push';
+import { push } from '../services/sync/push';
 
 const pushRequest = z.object({ records: z.array(z.unknown()).max(PUSH_MAX_RECORDS) });
 const pullQuery = z.object({
@@ -19,10 +19,10 @@ const pullQuery = z.object({
 });
 
 export function syncRoutes(services: Services): Router {
-  const push = createPush(services);
   return Router()
     .post('/push', signedIn(services), jsonBody('8mb'), async (request, response) => {
-      response.json(await push(userIdOf(response), checked(pushRequest, request.body).records));
+      const { records } = checked(pushRequest, request.body);
+      response.json(await push(services, userIdOf(response), records));
     })
     .get('/pull', signedIn(services), async (request, response) => {
       const { since } = checked(pullQuery, request.query);

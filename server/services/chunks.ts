@@ -1,8 +1,8 @@
 /** Few enough that a statement stays within every database's limit on parameters. */
 const CHUNK_SIZE = 1000;
 
-export function* chunksOf<Item>(items: readonly Item[]): Generator<Item[]> {
-  for (let start = 0; start < items.length; start += CHUNK_SIZE) {
-    yield items.slice(start, start + CHUNK_SIZE);
+export function* chunksOf<Item>(items: readonly Item[], size = CHUNK_SIZE): Generator<Item[]> {
+  for (let start = 0; start < items.length; start += size) {
+    yield items.slice(start, start + size);
   }
 }

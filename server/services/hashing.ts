@@ -5,11 +5,14 @@ import { readFileSync, statSync, writeFileSync } from 'node:fs';
 export type KeyedHash = (purpose: string, ...values: (string | number)[]) => string;
 
 /** Makes the key on first use. */
-export function keyedHashFrom(keyFile: string): KeyedHash {
-  if (!statSync(keyFile, { throwIfNoEntry: false })?.size) {
-    writeFileSync(keyFile, randomBytes(32), { mode: 0o600, flush: true });
+export function keyInFile(file: string): Buffer {
+  if (!statSync(file, { throwIfNoEntry: false })?.size) {
+    writeFileSync(file, randomBytes(32), { mode: 0o600, flush: true });
   }
-  const key = readFileSync(keyFile);
+  return readFileSync(file);
+}
+
+export function keyedHashWith(key: Buffer): KeyedHash {
   return (...parts) => createHmac('sha256', key).update(JSON.stringify(parts)).digest('base64url');
 }
 

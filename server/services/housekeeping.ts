@@ -1,33 +1,41 @@
+import { sendDueConfirmations } from './deletion/confirmationMail';
 import { HOUR, MINUTE } from './durations';
-import { logFailure } from './log';
+import { measureOldPhotos } from './photos/photos';
 import { disownAbandonedPhotos, queueStrayFiles } from './photos/removal';
 import type { Services } from './services';
 
-const EXPIRING_TABLES = ['sign_in_codes', 'dead_tokens', 'quota_counters'] as const;
+const EXPIRING_TABLES = ['sign_in_codes', 'tokens', 'dead_tokens', 'quota_counters'] as const;
 
-/** Drops what has expired or belongs to nobody, and completes every unfinished deletion. */
-export async function sweep(services: Services): Promise<void> {
-  try {
-    for (const table of EXPIRING_TABLES) {
-      await services.db.deleteFrom(table).where('expires_at', '<=', services.now()).execute();
-    }
-    await disownAbandonedPhotos(services);
-    await queueStrayFiles(services);
-  } catch (error) {
-    logFailure('Sweeping', error);
+async function dropExpired({ db, now }: Services): Promise<void> {
+  for (const table of EXPIRING_TABLES) {
+    await db.deleteFrom(table).where('expires_at', '<=', now()).execute();
   }
-  await services.cleanUp('thorough');
 }
 
-/** Sweeps now and hourly, and retries failed clean-ups each minute. Returns the way to stop. */
-export async function startHousekeeping(services: Services): Promise<() => Promise<void>> {
-  let running = sweep(services);
-  await running;
-  const every = (ms: number, job: () => Promise<void>): NodeJS.Timeout =>
-    setInterval(() => (running = running.then(job)), ms).unref();
-  const timers = [every(HOUR, () => sweep(services)), every(MINUTE, () => services.cleanUp())];
-  return () => {
-    timers.forEach(clearInterval);
-    return running;
-  };
+/** Takes up what a crash or a fault left of any deletion. */
+export async function finishDeletions(services: Services): Promise<void> {
+  const mailing = services.background.run('Confirming', () => sendDueConfirmations(services));
+  await services.cleanUp();
+  await mailing;
+  await services.cleanUp();
+}
+
+/** Drops what has expired or belongs to nobody. Any number of processes may do so at once. */
+export async function sweep(services: Services): Promise<void> {
+  for (const step of [dropExpired, disownAbandonedPhotos, queueStrayFiles, measureOldPhotos]) {
+    await services.background.run('Sweeping', () => step(services));
+  }
+  await services.cleanUp();
+}
+
+/** Runs each job now, and then again and again until the background is stopped. */
+export function startHousekeeping(services: Services): void {
+  const { background } = services;
+  function repeat(pauseMs: number, job: (services: Services) => Promise<void>): void {
+    const turn = (): Promise<void> =>
+      job(services).finally(() => background.later('Housekeeping', pauseMs, turn));
+    void background.run('Housekeeping', turn);
+  }
+  repeat(MINUTE, finishDeletions);
+  repeat(HOUR, sweep);
 }

@@ -1,5 +1,6 @@
 import type { PlanReport } from '@shared/plans/report';
 
+import { storableText } from '../database/storableText';
 import type { Db } from '../database/tables';
 import type { Services } from './services';
 
@@ -25,7 +26,7 @@ export async function saveReport(
       month: new Date(now()).toISOString().slice(0, 7),
       kind,
       reason,
-      comment: comment ?? null,
+      comment: comment === undefined ? null : storableText(comment),
       plan: JSON.stringify(plan, (key, value: unknown) => (TRACES.has(key) ? undefined : value)),
     })
     .returning('id')

@@ -8,6 +8,7 @@ const STATUSES = {
   unknown_user: 404,
   already_uploaded: 409,
   too_large: 413,
+  storage_full: 413,
   unsupported_type: 415,
   no_plan: 422,
   rate_limited: 429,

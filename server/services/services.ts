@@ -1,5 +1,6 @@
-import type { Database, Effort } from '../database/tables';
+import type { Database } from '../database/tables';
 import type { Settings } from '../settings';
+import type { Background } from './background';
 import type { KeyedHash } from './hashing';
 import type { Engine } from './languageModel';
 import type { Mailer } from './mailer';
@@ -13,6 +14,7 @@ export interface Services extends Database {
   photoStore: PhotoStore;
   keyedHash: KeyedHash;
   engine: Engine;
+  background: Background;
   /** Carries out the queued photo removals and scrubs. What fails stays queued; it never throws. */
-  cleanUp(effort?: Effort): Promise<void>;
+  cleanUp(): Promise<void>;
 }

@@ -45,17 +45,20 @@ export const askForCode = (server, email) => request(server.url).post('/auth/cod
 export const verify = (server, email, intent = 'sign_up', code = server.lastCode(email)) =>
   request(server.url).post('/auth/verify').send({ email, code, intent });
 
-/** The API as one signed-in device sees it. `server` needs only `url` and `lastCode`. */
+/** A new account's device. `server` needs only `url` and `lastCode`. */
 export async function signUp(server, email = `${randomUUID()}@example.com`) {
   await askForCode(server, email).expect(204);
   // A server in another process prints its code, which can arrive after the reply.
   for (let tries = 0; tries < 500 && !server.lastCode(email); tries++) await sleep(10);
   const { token, userId } = (await verify(server, email).expect(200)).body;
+  return { ...deviceWith(server, token), email, userId };
+}
+
+/** The API as one signed-in device sees it. */
+export function deviceWith(server, token) {
   const call = (method, path) => request(server.url)[method](path).auth(token, { type: 'bearer' });
   const user = {
-    email,
     token,
-    userId,
     call,
     push: (records) => call('post', '/sync/push').send({ records }),
     pull: (since = '') => call('get', `/sync/pull?since=${since}`),

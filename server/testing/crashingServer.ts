@@ -5,16 +5,19 @@ import { start } from '../start';
 
 const die = () => new Promise(() => process.kill(process.pid, 'SIGKILL'));
 
-void start(readSettings(process.env)).then(({ url, services: { photoStore } }) => {
+void start(readSettings(process.env)).then(({ url, services: { photoStore, mailer } }) => {
   const { remove, put } = photoStore;
   const steps = {
     'before the commit': () => (ERASERS.users = die),
+    'before the mail': () => (mailer.confirmDeletion = die),
     'after the commit': () => (photoStore.remove = die),
     'among the photos': () => (photoStore.remove = (keys) => remove(keys.slice(1)).then(die)),
     'before the scrub': () => (photoStore.remove = (keys) => remove(keys).then(die)),
     'in a late upload': () => {
       const deleted = new Promise((resolve) => {
         photoStore.remove = (keys) => remove(keys).then(resolve);
+        // For when it is another process that deletes the account.
+        process.once('SIGUSR2', resolve);
       });
       photoStore.put = async (key, bytes) => {
         if (!bytes.includes('late')) return put(key, bytes);

@@ -1,5 +1,6 @@
 import { onTestFinished, vi } from 'vitest';
 
+import { newStorage } from './storage';
 import { startTestServer } from './testServer';
 
 /** A server that lasts for one test. */
@@ -7,6 +8,12 @@ export async function serverForTest(options = {}) {
   const server = await startTestServer(options);
   onTestFinished(server.stop);
   return server;
+}
+
+export async function storageForTest(options = {}) {
+  const storage = await newStorage(options);
+  onTestFinished(storage.remove);
+  return storage;
 }
 
 /** Keeps the console quiet for one test, and returns the way to read what was printed. */

@@ -1,19 +1,6 @@
-import { readdirSync, readFileSync, statSync } from 'node:fs';
-import { join } from 'node:path';
+import { expect } from 'vitest';
 
-import { entries, entry, jpeg, signUp } from './api';
-
-export function filesIn(folder) {
-  return readdirSync(folder, { recursive: true, encoding: 'utf8' })
-    .filter((name) => statSync(join(folder, name)).isFile())
-    .sort();
-}
-
-/** Those of the texts that a byte search finds in the folder's files or their names. */
-export function remainsOf(texts, folder) {
-  const contents = filesIn(folder).flatMap((name) => [name, readFileSync(join(folder, name))]);
-  return texts.filter((text) => contents.some((content) => content.includes(text)));
-}
+import { entries, entry, getPhoto, jpeg, signUp } from './api';
 
 /** An account with something in every table, and the texts that would betray it. */
 export async function fullAccount(server, name) {
@@ -26,4 +13,10 @@ export async function fullAccount(server, name) {
   const content = [note, pixels, attached, unattached];
   const traces = [...content, user.email, user.userId, records[0].id];
   return { ...user, records, attached, content, traces };
+}
+
+/** Checks an account from `fullAccount`. */
+export async function expectWhole(user) {
+  expect(await user.pullAll()).toEqual(user.records);
+  await getPhoto(await user.photoUrl(user.attached)).expect(200, jpeg(user.content[1]));
 }

@@ -59,7 +59,7 @@ export async function redeemCode<Result>(
 ): Promise<Result> {
   await spendQuota(services, TRIES_BY_IP, ip);
   const address = addressHash(services, email);
-  const outcome = await services.db.transaction().execute(async (transaction) => {
+  const outcome = await services.commit(async (transaction) => {
     // Counting before comparing stops parallel guesses from sharing one try.
     const held = await transaction
       .updateTable('sign_in_codes')

@@ -1,3 +1,4 @@
+import { plainSql } from '../../database/plainSql';
 import type { Db, Tables } from '../../database/tables';
 
 export type User = Tables['users'];
@@ -7,17 +8,9 @@ export type User = Tables['users'];
  * turns: a write is either erased with the account or finds it gone. An update that changes
  * nothing is the row lock that both SQLite and PostgreSQL have.
  */
-export function lockUser(transaction: Db, userId: string): Promise<User | undefined> {
-  return transaction
-    .updateTable('users')
-    .set((value) => ({ cursor: value.ref('cursor') }))
-    .where('id', '=', userId)
-    .returningAll()
-    .executeTakeFirst();
-}
-
-export async function setCursor(transaction: Db, userId: string, cursor: number): Promise<void> {
-  await transaction.updateTable('users').set({ cursor }).where('id', '=', userId).execute();
+export async function lockUser(transaction: Db, userId: string): Promise<User | undefined> {
+  const lock = 'update users set cursor = cursor where id = ? returning *';
+  return (await plainSql<User>(transaction, lock, [userId]))[0];
 }
 
 export async function findUserId(db: Db, email: string): Promise<string | undefined> {

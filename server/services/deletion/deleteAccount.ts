@@ -1,46 +1,39 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import type { Db } from '../../database/tables';
 import { type CodeAttempt, redeemCode } from '../accounts/codes';
 import { ownerOfToken } from '../accounts/tokens';
 import { findUserId, lockUser } from '../accounts/users';
-import { MINUTE } from '../durations';
-import { logFailure } from '../log';
+import { waitAtMost } from '../background';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
-import { requestScrub } from './cleanup';
-import { ERASERS } from './erasers';
+import { queueConfirmation, sendConfirmation } from './confirmationMail';
+import { eraseUser } from './erasers';
+import { logAccountDeletion } from './journal';
 
-const MAIL_RETRY_MS = [1000, MINUTE, 10 * MINUTE];
+/** A mail that leaves within this lets one scrub, before the reply, take the address as well. */
+const MAIL_WAIT_MS = 500;
 
-/** Returns the address, or undefined if the account had already gone. */
-async function erase(services: Services, db: Db, userId: string): Promise<string | undefined> {
-  const user = await lockUser(db, userId);
-  if (!user) return undefined;
-  for (const eraser of Object.values(ERASERS)) {
-    if (typeof eraser === 'function') await eraser(db, user, services);
-  }
-  await requestScrub(db);
-  return user.email;
+interface Erased {
+  userId: string;
+  mailId: string;
 }
 
-/** Retried from memory alone, because the address may no longer be stored. */
-async function confirmByMail(services: Services, address: string, retries = 0): Promise<void> {
-  try {
-    await services.mailer.confirmDeletion(address);
-  } catch (error) {
-    logFailure('Mailing a confirmation', error);
-    const delay = MAIL_RETRY_MS[retries];
-    if (delay === undefined) return;
-    await sleep(delay, undefined, { ref: false });
-    await confirmByMail(services, address, retries + 1);
-  }
+/** Undefined if the account had already gone. */
+async function erase(services: Services, db: Db, userId: string): Promise<Erased | undefined> {
+  const user = await lockUser(db, userId);
+  if (!user) return undefined;
+  await eraseUser(services, db, user);
+  return { userId, mailId: await queueConfirmation(db, user.email, services.now()) };
 }
 
 /** Past the commit the account is gone, so nothing here can fail the request. */
-async function finish(services: Services, erasedAddress?: string): Promise<void> {
-  await services.cleanUp();
-  if (erasedAddress) void confirmByMail(services, erasedAddress);
+async function finish(services: Services, erased?: Erased): Promise<void> {
+  const { background, cleanUp } = services;
+  if (!erased) return cleanUp();
+  logAccountDeletion(erased.userId);
+  const mailing = background.run('Confirming', () => sendConfirmation(services, erased.mailId));
+  await waitAtMost(MAIL_WAIT_MS, mailing);
+  await cleanUp();
+  void background.run('Confirming', () => mailing.then(cleanUp));
 }
 
 /** Succeeds again for a token of an account that has been deleted. */
@@ -52,8 +45,7 @@ export async function deleteAccountByToken(services: Services, token: string): P
     if (error instanceof Refusal && error.code === 'account_deleted') return finish(services);
     throw error;
   }
-  const address = await services.db.transaction().execute((db) => erase(services, db, userId));
-  await finish(services, address);
+  await finish(services, await services.commit((db) => erase(services, db, userId)));
 }
 
 /** Returns whether the address had an account. */
@@ -61,10 +53,10 @@ export async function deleteAccountByCode(
   services: Services,
   attempt: CodeAttempt,
 ): Promise<boolean> {
-  const address = await redeemCode(services, attempt, async (transaction) => {
+  const erased = await redeemCode(services, attempt, async (transaction) => {
     const userId = await findUserId(transaction, attempt.email);
-    return userId && erase(services, transaction, userId);
+    return userId ? erase(services, transaction, userId) : undefined;
   });
-  await finish(services, address);
-  return address !== undefined;
+  await finish(services, erased);
+  return erased !== undefined;
 }

@@ -1,4 +1,4 @@
-import { statSync } from 'node:fs';
+import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
 import Sqlite from 'better-sqlite3';
@@ -17,9 +17,11 @@ import {
   verify,
 } from '../../testing/api';
 import { captureConsole, refusalOf, serverForTest } from '../../testing/fixture';
-import { filesIn, fullAccount, remainsOf } from '../../testing/remains';
-import { DAY } from '../durations';
-import { sweep } from '../housekeeping';
+import { expectWhole, fullAccount } from '../../testing/remains';
+import { filesIn, SHARED_STORES } from '../../testing/storage';
+import { DAY, MINUTE } from '../durations';
+import { finishDeletions, sweep } from '../housekeeping';
+import { ADDRESS_LIFE_MS, MAIL_RETRY_MS } from './confirmationMail';
 import { ERASERS } from './erasers';
 
 async function twoAccounts() {
@@ -28,15 +30,10 @@ async function twoAccounts() {
   return { server, ada, bob: await fullAccount(server, 'bob') };
 }
 
-async function expectWhole(user) {
-  expect(await user.pullAll()).toEqual(user.records);
-  await getPhoto(await user.photoUrl(user.attached)).expect(200);
-}
-
 async function rowsByTable({ services: { db } }) {
   const rows = {};
   for (const { name } of await db.introspection.getTables()) {
-    rows[name] = await db.selectFrom(name).selectAll().execute();
+    if (name !== 'installation') rows[name] = await db.selectFrom(name).selectAll().execute();
   }
   return rows;
 }
@@ -46,9 +43,12 @@ const filled = (rows) => Object.keys(rows).filter((table) => rows[table].length 
 describe('deleting an account', () => {
   test('leaves no byte of it, and leaves other users alone', async () => {
     const { server, ada, bob } = await twoAccounts();
-    expect(remainsOf(ada.traces, server.dataDir)).toEqual(ada.traces);
+    expect(await server.remainsOf(ada.traces)).toEqual(ada.traces);
     await ada.deleteAccount().expect(204);
-    expect(remainsOf(ada.traces, server.dataDir)).toEqual([]);
+    expect(await server.storage.remainsOf([...ada.content, ada.userId]), 'at the reply').toEqual(
+      [],
+    );
+    expect(await server.remainsOf(ada.traces)).toEqual([]);
     await expectWhole(bob);
   });
 
@@ -66,7 +66,7 @@ describe('deleting an account', () => {
     }
     for (const { deleteAccount, email, userId } of users) {
       await deleteAccount().expect(204);
-      expect(remainsOf([email, userId], server.dataDir)).toEqual([]);
+      expect(await server.remainsOf([email, userId])).toEqual([]);
     }
   });
 
@@ -80,16 +80,15 @@ describe('deleting an account', () => {
     expect(filled(before).sort(), 'fullAccount must fill each table').toEqual(personal.sort());
 
     await ada.deleteAccount().expect(204);
+    const scrubs = async () => (await rowsByTable(server)).pending_scrubs;
+    await server.settled();
+    await expect.poll(scrubs, { timeout: 60_000 }).toEqual([]);
     const after = await rowsByTable(server);
-    expect(filled(after)).toEqual(['dead_tokens', 'quota_counters']);
+    expect(filled(after).sort()).toEqual(['dead_tokens', 'quota_counters']);
     expect(Object.keys(after.dead_tokens[0])).toEqual(['hash', 'expires_at']);
     for (const { quota } of after.quota_counters) expect(quota).toMatch(/by IP$/);
-    expect(filesIn(server.dataDir)).toEqual([
-      'signing.key',
-      'tracker.sqlite',
-      'tracker.sqlite-shm',
-      'tracker.sqlite-wal',
-    ]);
+    const files = ['signing.key', 'tracker.sqlite', 'tracker.sqlite-shm', 'tracker.sqlite-wal'];
+    expect(filesIn(server.dataDir)).toEqual(SHARED_STORES ? [] : files);
 
     server.skip(30 * DAY);
     await sweep(server.services);
@@ -119,6 +118,7 @@ describe('deleting an account', () => {
     await ada.deleteAccount().expect(204);
     expect(again.userId).not.toBe(ada.userId);
     expect(await again.pullAll()).toEqual([]);
+    await server.settled();
     expect(server.deletionMails).toEqual([ada.email]);
   });
 
@@ -131,7 +131,7 @@ describe('deleting an account', () => {
     await ada.deleteAccount().expect(204);
     slowPush.write(body.slice(10));
     expect(refusalOf(await slowPush)).toEqual([401, 'account_deleted']);
-    expect(remainsOf(ada.traces, server.dataDir)).toEqual([]);
+    expect(await server.remainsOf(ada.traces)).toEqual([]);
   });
 
   test('an upload that lands after it is removed', async () => {
@@ -144,8 +144,42 @@ describe('deleting an account', () => {
     };
     const { key, url } = await ada.reserve();
     await putPhoto(url, jpeg('late pixels')).expect(403);
-    expect(remainsOf([key, 'late pixels'], server.dataDir)).toEqual([]);
+    expect(await server.remainsOf([key, 'late pixels'])).toEqual([]);
   });
+
+  test('amid sign-ins leaves no token that works', async () => {
+    const server = await serverForTest();
+    for (let round = 0; round < 10; round++) {
+      const user = await signUp(server);
+      await askForCode(server, user.email);
+      const [signIn] = await Promise.all([
+        verify(server, user.email, 'sign_in'),
+        user.deleteAccount().expect(204),
+      ]);
+      expect([200, 400, 404]).toContain(signIn.status);
+      await user
+        .pull()
+        .auth(signIn.body.token ?? user.token, { type: 'bearer' })
+        .expect(401);
+    }
+  });
+
+  test.skipIf(SHARED_STORES)(
+    'among much other data, has the file rewritten just after',
+    async () => {
+      const { server, ada, bob } = await twoAccounts();
+      const { db } = server.services;
+      await sql`create table ballast as select randomblob(70000000)`.execute(db);
+      const scrubs = () => db.selectFrom('pending_scrubs').select('id').execute();
+      const freePages = async () =>
+        (await sql`pragma freelist_count`.execute(db)).rows[0].freelist_count;
+      await ada.deleteAccount().expect(204);
+      await expect.poll(scrubs, { timeout: 120_000 }).toEqual([]);
+      expect(await freePages()).toBe(0);
+      expect(await server.remainsOf(ada.traces)).toEqual([]);
+      await expectWhole(bob);
+    },
+  );
 
   test('amid a crowd of requests leaves nothing, and fails nobody else', async () => {
     const { server, ada, bob } = await twoAccounts();
@@ -156,17 +190,25 @@ describe('deleting an account', () => {
       index === 5 && ada.deleteAccount().expect(204),
     ]);
     await Promise.all(crowd.flat());
-    expect(remainsOf(ada.traces, server.dataDir)).toEqual([]);
+    expect(await server.remainsOf(ada.traces)).toEqual([]);
     expect(await bob.pullAll()).toHaveLength(bob.records.length + 10);
   });
 });
 
 describe('a fault during deletion', () => {
+  const [ADD_FAULT, DROP_FAULT] = SHARED_STORES
+    ? [
+        `create function fault() returns trigger language plpgsql as 'begin raise ''fault''; end';
+         create trigger fault before STEP execute function fault()`,
+        'drop function fault cascade',
+      ]
+    : [
+        `create trigger fault before STEP begin select raise(abort, 'fault'); end`,
+        'drop trigger fault',
+      ];
   const failOn = ({ services }, step) =>
-    sql
-      .raw(`create trigger fault before ${step} begin select raise(abort, 'fault'); end`)
-      .execute(services.db);
-  const mend = ({ services }) => sql`drop trigger fault`.execute(services.db);
+    sql.raw(ADD_FAULT.replace('STEP', step)).execute(services.db);
+  const mend = ({ services }) => sql.raw(DROP_FAULT).execute(services.db);
 
   test.each([
     ...Object.keys(ERASERS)
@@ -175,6 +217,7 @@ describe('a fault during deletion', () => {
     'insert on dead_tokens',
     'insert on photo_removals',
     'insert on pending_scrubs',
+    'insert on pending_mails',
   ])('at "%s" leaves a whole account, and a retry succeeds', async (step) => {
     captureConsole();
     const { server, ada } = await twoAccounts();
@@ -185,7 +228,7 @@ describe('a fault during deletion', () => {
     expect(server.deletionMails).toEqual([]);
     await mend(server);
     await ada.deleteAccount().expect(204);
-    expect(remainsOf(ada.traces, server.dataDir)).toEqual([]);
+    expect(await server.remainsOf(ada.traces)).toEqual([]);
   });
 
   const LATER_FAULTS = {
@@ -197,11 +240,13 @@ describe('a fault during deletion', () => {
       const spy = vi.spyOn(services.photoStore, 'remove').mockRejectedValue(new Error('ada'));
       return () => spy.mockRestore();
     },
-    'the scrub': async ({ dataDir }) => {
-      const reader = new Sqlite(join(dataDir, 'tracker.sqlite'));
-      reader.exec('begin; select * from users');
-      return () => reader.close();
-    },
+    ...(!SHARED_STORES && {
+      'the scrub': async ({ dataDir }) => {
+        const reader = new Sqlite(join(dataDir, 'tracker.sqlite'));
+        reader.exec('begin; select * from users');
+        return () => reader.close();
+      },
+    }),
   };
 
   test.each(Object.keys(LATER_FAULTS))('in %s is made good later', async (step) => {
@@ -213,17 +258,48 @@ describe('a fault during deletion', () => {
     await getPhoto(download).expect(404);
     await endFault();
     await server.services.cleanUp();
-    expect(remainsOf(ada.traces, server.dataDir)).toEqual([]);
+    expect(await server.remainsOf(ada.traces)).toEqual([]);
     expect(printed()).not.toMatch(/\bada\b/);
     await expectWhole(bob);
   });
 
-  test('in the mail server fails nothing, and the mail is tried again', async () => {
+  test('in the mail server fails nothing, and the mail is sent once after a restart', async () => {
     captureConsole();
     const { server, ada } = await twoAccounts();
     vi.spyOn(server.services.mailer, 'confirmDeletion').mockRejectedValueOnce(new Error());
     await ada.deleteAccount().expect(204);
-    await expect.poll(() => server.deletionMails, { timeout: 20_000 }).toEqual([ada.email]);
+    expect(await server.remainsOf(ada.traces)).toEqual([ada.email]);
+    server.skip(MAIL_RETRY_MS);
+    await server.restart();
+    expect(server.deletionMails).toEqual([ada.email]);
+    expect(await server.remainsOf(ada.traces)).toEqual([]);
+  });
+
+  test('in the mail server that lasts can keep the address for an hour at most', async () => {
+    captureConsole();
+    const server = await serverForTest({ now: () => 1e12 });
+    const ada = await fullAccount(server, 'ada');
+    const mailing = vi
+      .spyOn(server.services.mailer, 'confirmDeletion')
+      .mockRejectedValue(new Error());
+    await ada.deleteAccount().expect(204);
+    await server.settled();
+    for (let ms = MINUTE; ms < ADDRESS_LIFE_MS; ms += MINUTE) {
+      server.skip(MINUTE);
+      await finishDeletions(server.services);
+    }
+    expect(mailing).toHaveBeenCalledTimes(ADDRESS_LIFE_MS / MAIL_RETRY_MS);
+    expect(await server.remainsOf(ada.traces)).toEqual([]);
+  });
+
+  test('in a slow mail server holds up no reply, and the address goes with the mail', async () => {
+    const { server, ada } = await twoAccounts();
+    let accept;
+    const accepted = new Promise((resolve) => (accept = resolve));
+    vi.spyOn(server.services.mailer, 'confirmDeletion').mockReturnValue(accepted);
+    await ada.deleteAccount().expect(204);
+    accept();
+    expect(await server.remainsOf(ada.traces)).toEqual([]);
   });
 });
 
@@ -239,7 +315,7 @@ describe('deleting the backup', () => {
     const changes = await ada.pullAll(cursor);
     expect(changes).toEqual(live.map((record) => tombstone(record, expect.any(String))));
     expect(changes.at(-1).updatedAt).toBe('2300-01-01T00:00:00.001Z');
-    expect(remainsOf(ada.content, server.dataDir)).toEqual([]);
+    expect(await server.remainsOf(ada.content)).toEqual([]);
     await expectWhole(bob);
 
     const end = (await ada.pull()).body.cursor;
@@ -250,11 +326,11 @@ describe('deleting the backup', () => {
   });
 });
 
-test('the data folder is private, and holds no token or IP', async () => {
+test('the data is private, and holds no token or IP', async () => {
   const { server, ada } = await twoAccounts();
-  for (const name of ['photos', ...filesIn(server.dataDir)]) {
+  for (const name of readdirSync(server.dataDir, { recursive: true })) {
     expect(statSync(join(server.dataDir, name)).mode & 0o077, name).toBe(0);
   }
   await askForCode(server, 'stranger@example.com');
-  expect(remainsOf([ada.token, '127.0.0.1', 'stranger@'], server.dataDir)).toEqual([]);
+  expect(await server.remainsOf([ada.token, '127.0.0.1', 'stranger@'])).toEqual([]);
 });

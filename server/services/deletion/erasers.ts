@@ -5,6 +5,7 @@ import { DAY } from '../durations';
 import { disownAllPhotos } from '../photos/removal';
 import { quotaSubjectHash } from '../quotas';
 import type { Services } from '../services';
+import { requestScrub } from './cleanup';
 
 const DEAD_TOKEN_LIFE_MS = 30 * DAY;
 
@@ -27,7 +28,7 @@ const retireTokens: Eraser = async (transaction, user, { now }) => {
  * How each table gives up a user, in the order that they run. A new table doesn't compile until
  * it is listed here.
  */
-export const ERASERS: Record<keyof Tables, Eraser | 'linked to nobody'> = {
+export const ERASERS: Record<keyof Tables, Eraser | 'linked to nobody' | 'mailed, then erased'> = {
   records: (db, user) => db.deleteFrom('records').where('user_id', '=', user.id).execute(),
   photos: (db, user) => disownAllPhotos(db, user.id),
   tokens: retireTokens,
@@ -44,5 +45,14 @@ export const ERASERS: Record<keyof Tables, Eraser | 'linked to nobody'> = {
   dead_tokens: 'linked to nobody',
   photo_removals: 'linked to nobody',
   pending_scrubs: 'linked to nobody',
+  pending_mails: 'mailed, then erased',
   plan_reports: 'linked to nobody',
 };
+
+/** The transaction must hold `lockUser`. */
+export async function eraseUser(services: Services, transaction: Db, user: User): Promise<void> {
+  for (const eraser of Object.values(ERASERS)) {
+    if (typeof eraser === 'function') await eraser(transaction, user, services);
+  }
+  await requestScrub(transaction);
+}

@@ -1,10 +1,11 @@
+import { log as serverLog } from '../log';
 import { embeddedModel } from './embedded/embeddedModel';
 import { NO_MODEL, type LanguageModel } from './model';
 import { promptFor, type Question } from './question';
 import { remoteModel } from './remoteModel';
 import { DEFAULT_MODEL, type ModelSettings } from './settings';
 
-const log = (line: string): void => console.log(`Language model: ${line}`);
+const log = (line: string): void => serverLog.info(`Language model: ${line}`);
 
 /**
  * Returns at once; the model loads in the background. `warmUps` holds a sample of each question

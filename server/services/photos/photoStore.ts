@@ -2,6 +2,8 @@ import { constants, mkdirSync } from 'node:fs';
 import { type FileHandle, open, readdir, readFile, unlink } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import { chunksOf } from '../chunks';
+
 /** Holds bytes by key, and knows nothing of owners. */
 export interface PhotoStore {
   /** Resolves once the bytes would survive a crash. */
@@ -9,7 +11,14 @@ export interface PhotoStore {
   get(key: string): Promise<Buffer | null>;
   /** Keys that it doesn't hold are no error. */
   remove(keys: string[]): Promise<void>;
-  keys(): Promise<string[]>;
+  /** Every key, at most 1,000 at a time. */
+  keyPages(): AsyncIterable<string[]>;
+}
+
+export const fileNameOf = (key: string): string => `${key}.jpg`;
+
+export function keysAmong(fileNames: string[]): string[] {
+  return fileNames.flatMap((name) => /^(.+)\.jpg$/.exec(name)?.[1] ?? []);
 }
 
 function nullIfAbsent(error: NodeJS.ErrnoException): null {
@@ -32,7 +41,7 @@ async function flushAfter(
 
 export function folderStore(folder: string): PhotoStore {
   mkdirSync(folder, { recursive: true, mode: 0o700 });
-  const pathOf = (key: string): string => join(folder, `${key}.jpg`);
+  const pathOf = (key: string): string => join(folder, fileNameOf(key));
   const flushFolder = async (): Promise<void> => {
     if (process.platform !== 'win32') await flushAfter(open(folder));
   };
@@ -51,9 +60,8 @@ export function folderStore(folder: string): PhotoStore {
       await Promise.all(keys.map((key) => unlink(pathOf(key)).catch(nullIfAbsent)));
       await flushFolder();
     },
-    async keys() {
-      const names = await readdir(folder);
-      return names.flatMap((name) => /^(.+)\.jpg$/.exec(name)?.[1] ?? []);
+    async *keyPages() {
+      yield* chunksOf(keysAmong(await readdir(folder)));
     },
   };
 }

@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
+import { storableText } from '../../database/storableText';
 import type { Db, Tables } from '../../database/tables';
 import { lockUser } from '../accounts/users';
 import { requestScrub } from '../deletion/cleanup';
 import { DAY } from '../durations';
+import { logFailure } from '../log';
 import { type Quota, spendQuota } from '../quotas';
 import { accountDeleted, Refusal } from '../refusal';
 import type { Services } from '../services';
+import { storageFull, storageLimit } from '../storageLimits';
 import { queueRemovals } from './removal';
 import { invalidUrl } from './signedUrls';
 
@@ -16,15 +19,64 @@ const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 const UPLOADS: Quota = { name: 'uploads by user', limit: 5000, windowMs: DAY };
 
 const noSuchPhoto = (): Refusal => new Refusal('not_found', 'No such photo.');
+const holdsAnother = (): Refusal =>
+  new Refusal('already_uploaded', 'key: Already holds another photo');
 
 function findPhoto(db: Db, key: string): Promise<Tables['photos'] | undefined> {
   return db.selectFrom('photos').selectAll().where('key', '=', key).executeTakeFirst();
 }
 
+async function checkRoom(
+  { settings }: Services,
+  db: Db,
+  userId: string,
+  bytes: number,
+): Promise<void> {
+  const { used } = await db
+    .selectFrom('photos')
+    .select(({ fn }) => fn.sum<number | null>('bytes').as('used'))
+    .where('user_id', '=', userId)
+    .executeTakeFirstOrThrow();
+  if ((used ?? 0) + bytes <= storageLimit(settings, 'photos')) return;
+  throw new Refusal('storage_full', storageFull(settings, 'photos'));
+}
+
+/** Counts the bytes before they are stored, so that uploads at once can't pass the limit together. */
+function claimRoom(
+  services: Services,
+  { key, user_id }: Tables['photos'],
+  bytes: number,
+): Promise<void> {
+  return services.commit(async (transaction) => {
+    await lockUser(transaction, user_id);
+    const photo = await findPhoto(transaction, key);
+    if (!photo) throw invalidUrl();
+    if (photo.bytes === bytes) return;
+    if (photo.bytes !== null) throw holdsAnother();
+    await checkRoom(services, transaction, user_id, bytes);
+    await transaction.updateTable('photos').set({ bytes }).where('key', '=', key).execute();
+  });
+}
+
+/** Photos in a database of the first version have no size on record. */
+export async function measureOldPhotos({ db, photoStore }: Services): Promise<void> {
+  const unmeasured = await db
+    .selectFrom('photos')
+    .select('key')
+    .where('uploaded_at', 'is not', null)
+    .where('bytes', 'is', null)
+    .execute();
+  for (const { key } of unmeasured) {
+    const bytes = (await photoStore.get(key))?.length ?? 0;
+    await db.updateTable('photos').set({ bytes }).where('key', '=', key).execute();
+  }
+}
+
 /** Gives a new key its owner before any file exists. The key says nothing about that owner. */
 export function reservePhotoKey(services: Services, userId: string): Promise<string> {
-  return services.db.transaction().execute(async (transaction) => {
+  return services.commit(async (transaction) => {
     if (!(await lockUser(transaction, userId))) throw accountDeleted();
+    await checkRoom(services, transaction, userId, 1);
     await spendQuota(services, UPLOADS, userId, transaction);
     const photo = { key: randomUUID(), user_id: userId, created_at: services.now() };
     await transaction.insertInto('photos').values(photo).execute();
@@ -46,7 +98,7 @@ export async function uploadedAmong(db: Db, userId: string, keys: string[]): Pro
 }
 
 export async function checkOwnPhoto({ db }: Services, userId: string, key: string): Promise<void> {
-  if (!(await uploadedAmong(db, userId, [key])).has(key)) throw noSuchPhoto();
+  if (!(await uploadedAmong(db, userId, [storableText(key)])).has(key)) throw noSuchPhoto();
 }
 
 /** A photo never changes once uploaded, though the same upload may be repeated. */
@@ -59,8 +111,9 @@ export async function savePhoto(services: Services, key: string, bytes: Buffer):
   }
   if (photo.uploaded_at !== null) {
     if ((await photoStore.get(key))?.equals(bytes)) return;
-    throw new Refusal('already_uploaded', 'key: Already holds another photo');
+    throw holdsAnother();
   }
+  await claimRoom(services, photo, bytes.length);
   try {
     await photoStore.put(key, bytes);
     await db
@@ -71,6 +124,8 @@ export async function savePhoto(services: Services, key: string, bytes: Buffer):
   } finally {
     // A deletion may have passed over this key while its file was being written, whole or in part.
     if (!(await findPhoto(db, key))) {
+      // Not left to the queue alone, where another process may be about to strike this key off.
+      await photoStore.remove([key]).catch((error) => logFailure('Removing a late photo', error));
       await queueRemovals(db, [key]);
       await requestScrub(db);
       await services.cleanUp();

@@ -1,6 +1,7 @@
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 
 import type { Db, Tables } from '../../database/tables';
+import { lockUser } from '../accounts/users';
 import { chunksOf } from '../chunks';
 import { DAY } from '../durations';
 import type { Services } from '../services';
@@ -47,16 +48,38 @@ export async function disownIfUnused(db: Db, userId: string, keys: string[]): Pr
   );
 }
 
+function leftOverFrom(time: number): (photos: Photos) => Condition {
+  return (photos) => photos.and([photos('created_at', '<=', time), usedByNoEntry(photos)]);
+}
+
+/** The user's photos that no entry uses, among those asked for by `time`. */
+export function disownLeftovers(transaction: Db, userId: string, time: number): Promise<number> {
+  return disown(transaction, (photos) =>
+    photos.and([photos('user_id', '=', userId), leftOverFrom(time)(photos)]),
+  );
+}
+
 /** Keys that were asked for long ago and never reached an entry. */
-export function disownAbandonedPhotos({ db, now }: Services): Promise<number> {
-  const abandoned = (photos: Photos): Condition =>
-    photos.and([photos('created_at', '<', now() - UNATTACHED_LIFE_MS), usedByNoEntry(photos)]);
-  return db.transaction().execute((transaction) => disown(transaction, abandoned));
+export async function disownAbandonedPhotos({ db, commit, now }: Services): Promise<void> {
+  const time = now() - UNATTACHED_LIFE_MS;
+  const owners = await db
+    .selectFrom('photos')
+    .select('user_id')
+    .distinct()
+    .where(leftOverFrom(time))
+    .execute();
+  for (const { user_id } of owners) {
+    await commit(async (transaction) => {
+      await lockUser(transaction, user_id);
+      await disownLeftovers(transaction, user_id, time);
+    });
+  }
 }
 
 /** Files without an owner, as when the server dies during an upload that raced a deletion. */
 export async function queueStrayFiles({ db, photoStore }: Services): Promise<void> {
-  for (const keys of chunksOf(await photoStore.keys())) {
+  for await (const keys of photoStore.keyPages()) {
+    if (keys.length === 0) continue;
     const photos = await db.selectFrom('photos').select('key').where('key', 'in', keys).execute();
     const owned = new Set(photos.map(({ key }) => key));
     const strays = keys.filter((key) => !owned.has(key));

@@ -1,16 +1,27 @@
 import { supersedes, type Version } from '@shared/records/merge';
 import { checkRecord, type PushReply, type SyncRecord } from '@shared/records/sync';
 
-import type { Db, Tables } from '../../database/tables';
-import { lockUser, setCursor } from '../accounts/users';
+import { storableText } from '../../database/storableText';
+import type { Db } from '../../database/tables';
+import { lockUser } from '../accounts/users';
 import { uploadedAmong } from '../photos/photos';
 import { disownIfUnused } from '../photos/removal';
 import { accountDeleted } from '../refusal';
 import type { Services } from '../services';
-import { groupCommits } from './groupCommits';
+import { ROW_BYTES, storageFull, storageLimit } from '../storageLimits';
+import { type Content, type Held, readHeld, replaceRecords } from './recordRows';
 
-type Row = Tables['records'];
-type Content = Pick<Row, 'type' | 'id' | 'updated_at' | 'json' | 'photo_key'>;
+/** A version that was pushed, and the one that the backup holds. */
+interface Change {
+  content: Content;
+  held: Held | undefined;
+}
+
+interface Merged {
+  overLimit: string[];
+  missingPhotos: string[];
+  disownedPhotos: number;
+}
 
 const identityOf = ({ type, id }: Content): string => `${type} ${id}`;
 
@@ -18,12 +29,15 @@ const photoKeysOf = (contents: Content[]): string[] =>
   contents.flatMap(({ photo_key }) => photo_key ?? []);
 
 function contentOf(record: SyncRecord): Content {
+  const json = record.data && JSON.stringify(record.data);
+  const photoKey = record.type === 'weightEntry' && record.data?.photoRemoteKey;
   return {
     type: record.type,
     id: record.id,
     updated_at: Date.parse(record.updatedAt),
-    json: record.data && JSON.stringify(record.data),
-    photo_key: record.type === 'weightEntry' ? (record.data?.photoRemoteKey ?? null) : null,
+    json,
+    bytes: Buffer.byteLength(json ?? ''),
+    photo_key: photoKey ? storableText(photoKey) : null,
   };
 }
 
@@ -53,78 +67,84 @@ function sortOut(inputs: unknown[]): { valid: Content[]; rejected: PushReply['re
   return { valid: [...valid.values()], rejected };
 }
 
-async function heldVersions(db: Db, userId: string, ids: string[]): Promise<Map<string, Content>> {
-  if (ids.length === 0) return new Map();
-  const held = await db
-    .selectFrom('records')
-    .select(['type', 'id', 'updated_at', 'json', 'photo_key'])
-    .where('user_id', '=', userId)
-    .where('id', 'in', ids)
-    .execute();
-  return new Map(held.map((content) => [identityOf(content), content]));
+function growthOf({ content, held }: Change): number {
+  return content.bytes + (held ? -held.bytes : ROW_BYTES);
 }
 
-async function write(db: Db, userId: string, cursor: number, winners: Content[]): Promise<void> {
-  if (winners.length === 0) return;
-  const rows = winners.map((content, index) => ({
-    ...content,
-    user_id: userId,
-    position: cursor + index + 1,
-    bytes: Buffer.byteLength(content.json ?? ''),
-  }));
-  await db
-    .insertInto('records')
-    .values(rows)
-    .onConflict((conflict) =>
-      conflict.columns(['user_id', 'id', 'type']).doUpdateSet(({ ref }) => ({
-        position: ref('excluded.position'),
-        updated_at: ref('excluded.updated_at'),
-        photo_key: ref('excluded.photo_key'),
-        bytes: ref('excluded.bytes'),
-        json: ref('excluded.json'),
-      })),
-    )
-    .execute();
-  await setCursor(db, userId, cursor + winners.length);
+/** A change that frees room always fits, and frees it for the rest of its push. */
+function fitWithin(
+  limit: number,
+  before: number,
+  changes: Change[],
+): { unfit: Set<Change>; usedBytes: number } {
+  let usedBytes = changes.reduce((sum, change) => sum + Math.min(0, growthOf(change)), before);
+  const unfit = new Set<Change>();
+  for (const change of changes) {
+    const growth = growthOf(change);
+    if (growth <= 0) continue;
+    if (usedBytes + growth <= limit) usedBytes += growth;
+    else unfit.add(change);
+  }
+  return { unfit, usedBytes };
+}
+
+/**
+ * A repeat counts, since the first reply may have been lost. An outdated version doesn't: the
+ * phone would upload its photo again, and so bring back an entry that was changed or deleted.
+ */
+async function lackingTheirPhoto(db: Db, userId: string, changes: Change[]): Promise<string[]> {
+  const withPhotos = changes
+    .filter(({ content, held }) => content.photo_key !== null && !(held && beats(held, content)))
+    .map(({ content }) => content);
+  const uploaded = await uploadedAmong(db, userId, photoKeysOf(withPhotos));
+  return withPhotos.filter(({ photo_key }) => !uploaded.has(photo_key ?? '')).map(({ id }) => id);
 }
 
 async function merge(
   transaction: Db,
   userId: string,
   incoming: Content[],
-): Promise<{ missingPhotos: string[]; disownedPhotos: number }> {
+  limit: number,
+): Promise<Merged> {
   const user = await lockUser(transaction, userId);
   if (!user) throw accountDeleted();
-  const ids = incoming.map(({ id }) => id);
-  const held = await heldVersions(transaction, userId, ids);
-  const heldFor = (content: Content): Content | undefined => held.get(identityOf(content));
+  const rows = await readHeld(
+    transaction,
+    userId,
+    incoming.map(({ id }) => id),
+  );
+  const byIdentity = new Map(rows.map((row) => [identityOf(row), row]));
+  const changes = incoming.map((content) => ({
+    content,
+    held: byIdentity.get(identityOf(content)),
+  }));
 
-  const winners = incoming.filter((content) => beats(content, heldFor(content)));
-  await write(transaction, userId, user.cursor, winners);
-  const replacedKeys = photoKeysOf(winners.flatMap((content) => heldFor(content) ?? []));
-  const disownedPhotos = await disownIfUnused(transaction, userId, replacedKeys);
-
-  // A repeat counts, since the first reply may have been lost. An outdated version doesn't: the
-  // phone would upload its photo again, and so bring back an entry that was changed or deleted.
-  const withPhotos = incoming.filter((content) => {
-    if (content.photo_key === null) return false;
-    const rival = heldFor(content);
-    return !rival || !beats(rival, content);
-  });
-  const uploaded = await uploadedAmong(transaction, userId, photoKeysOf(withPhotos));
-  const missing = withPhotos.filter(({ photo_key }) => !uploaded.has(photo_key ?? ''));
-  return { missingPhotos: missing.map(({ id }) => id), disownedPhotos };
+  const winners = changes.filter(({ content, held }) => beats(content, held));
+  const { unfit, usedBytes } = fitWithin(limit, user.record_bytes, winners);
+  const fits = (change: Change): boolean => !unfit.has(change);
+  const contents = winners.filter(fits).map(({ content }) => content);
+  const replaced = winners.filter(fits).flatMap(({ held }) => held ?? []);
+  await replaceRecords(transaction, user, { contents, replaced, usedBytes });
+  return {
+    // A tombstone needs room only for a record that was never held, and then it can go unsaid.
+    overLimit: [...unfit].flatMap(({ content }) => (content.json === null ? [] : content.id)),
+    disownedPhotos: await disownIfUnused(transaction, userId, photoKeysOf(replaced)),
+    missingPhotos: await lackingTheirPhoto(transaction, userId, changes.filter(fits)),
+  };
 }
 
-export type Push = (userId: string, records: unknown[]) => Promise<PushReply>;
-
-/** A push resolves only after its records are on disk. */
-export function createPush(services: Services): Push {
-  const commit = groupCommits(services.db);
-  return async (userId, records) => {
-    const { valid, rejected } = sortOut(records);
-    const { missingPhotos, disownedPhotos } = await commit((db) => merge(db, userId, valid));
-    if (disownedPhotos > 0) await services.cleanUp();
-    return { rejected, missingPhotos };
-  };
+/** Resolves only after the records are on disk. */
+export async function push(
+  services: Services,
+  userId: string,
+  records: unknown[],
+): Promise<PushReply> {
+  const { settings, commit } = services;
+  const { valid, rejected } = sortOut(records);
+  const { overLimit, missingPhotos, disownedPhotos } = await commit((transaction) =>
+    merge(transaction, userId, valid, storageLimit(settings, 'records')),
+  );
+  if (disownedPhotos > 0) await services.cleanUp();
+  for (const id of overLimit) rejected.push({ id, reason: storageFull(settings, 'records') });
+  return { rejected, missingPhotos };
 }

@@ -1,6 +1,4 @@
-import type { Db } from '../../database/tables';
-
-type Commit = <Result>(work: (transaction: Db) => Promise<Result>) => Promise<Result>;
+import type { Commit, Db } from './tables';
 
 interface Job {
   /** Returns the way to hand over its result, which must wait for the commit. */
@@ -24,7 +22,7 @@ async function commitTogether(db: Db, jobs: Job[]): Promise<void> {
 
 /**
  * Lets work that arrives together share one transaction, and so one wait for the disk. When a
- * group fails, each job is run again alone, so work must have no effect outside the database.
+ * group fails, each job is run again alone.
  */
 export function groupCommits(db: Db): Commit {
   const waiting: Job[] = [];

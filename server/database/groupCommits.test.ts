@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { serverForTest } from '../../testing/fixture';
+import { serverForTest } from '../testing/fixture';
 import { groupCommits } from './groupCommits';
 
 test('a job that fails is undone, and the rest of its group is saved', async () => {
