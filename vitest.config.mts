@@ -24,7 +24,7 @@ export default defineConfig(({ mode }) => ({
   },
   test: MODES[mode] ?? {
     // Files that render screens end in .test.tsx and run under Jest's phone presets instead.
-    include: ['{client,server,shared}/**/*.test.ts'],
+    include: ['{client,scripts,server,shared}/**/*.test.ts'],
     exclude: [REAL_MODEL_TESTS, SHARED_STORE_TESTS],
     testTimeout: 180_000,
   },

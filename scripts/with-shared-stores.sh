@@ -1,15 +1,24 @@
 #!/usr/bin/env bash
 # Runs a command with a throwaway PostgreSQL and S3 store (SeaweedFS) on loopback, which it finds
-# through TEST_DATABASE_URL and TEST_S3_*. Needs PostgreSQL's programs, from Debian or on PATH, and
-# micromamba, with which it installs SeaweedFS once, outside the checkout. Usage:
-#   scripts/with-shared-stores.sh vitest run --mode shared-stores
+# through TEST_DATABASE_URL and TEST_S3_*. It uses Debian's PostgreSQL if that is installed, as it
+# must be for root. What is missing, micromamba installs once, outside the checkout. Usage:
+#   scripts/with-shared-stores.sh npm run bench -- server
 set -euo pipefail
 
-seaweed="${XDG_CACHE_HOME:-$HOME/.cache}/weight-workout-tracker/seaweedfs"
-if [[ ! -x $seaweed/bin/weed ]]; then
-  micromamba create --quiet --yes --prefix "$seaweed" --override-channels --channel conda-forge 'seaweedfs=4' >&2
+from_conda_forge() {
+  local prefix="${XDG_CACHE_HOME:-$HOME/.cache}/weight-workout-tracker/$1"
+  if [[ ! -x $prefix/bin/$3 ]]; then
+    micromamba create --quiet --yes --prefix "$prefix" --override-channels --channel conda-forge "$1=$2" >&2
+  fi
+  PATH="$prefix/bin:$PATH"
+}
+
+from_conda_forge seaweedfs 4 weed
+if initdb=$(compgen -G '/usr/lib/postgresql/*/bin/initdb' | sort -V | tail -n 1); then
+  PATH="${initdb%/*}:$PATH"
+else
+  from_conda_forge postgresql 17 initdb
 fi
-for programs in /usr/lib/postgresql/*/bin; do PATH="$programs:$PATH"; done
 
 scratch=$(mktemp -d)
 # PostgreSQL refuses to run as root.
@@ -36,7 +45,7 @@ cat >"$scratch/seaweed/s3.json" <<JSON
 { "identities": [{ "name": "tests", "actions": ["Admin", "Read", "Write", "List"],
   "credentials": [{ "accessKey": "tests", "secretKey": "$secret" }] }] }
 JSON
-(cd "$scratch/seaweed" && exec "$seaweed/bin/weed" server -dir=. \
+(cd "$scratch/seaweed" && exec weed server -dir=. \
   -ip=127.0.0.1 -ip.bind=127.0.0.1 -s3.ip.bind=127.0.0.1 -master.telemetry=false \
   -master.peers=none -master.port="$master" -master.port.grpc="$master_rpc" -master.volumeSizeLimitMB=1024 \
   -volume.port="$volume" -volume.port.grpc="$volume_rpc" -volume.max=32 -volume.minFreeSpace=0 \

@@ -74,6 +74,9 @@ export const test = base.extend({
   app: async ({ page, server }, provide) => {
     const errors = [];
     page.on('pageerror', (error) => errors.push(error.message));
+    page.on('console', (message) => {
+      if (message.text().includes('Content Security Policy')) errors.push(message.text());
+    });
     page.on('request', (request) => {
       const address = request.url();
       if (address.startsWith('http') && !address.startsWith(server.url)) errors.push(address);

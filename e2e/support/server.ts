@@ -15,6 +15,11 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
+/** Set under `scripts/with-shared-stores.sh`, whose PostgreSQL and S3 the server then uses. */
+const SHARED_STORES = Object.entries(process.env)
+  .filter(([name]) => /^TEST_(DATABASE_URL|S3_)/.test(name))
+  .map(([name, value]) => [name.replace('TEST_', ''), value]);
+
 /** Starts the real server on a free loopback port, with a new data folder. */
 export async function startServer(settings: Record<string, string> = {}): Promise<RunningServer> {
   const dataDir = mkdtempSync(join(tmpdir(), 'tracker-'));
@@ -26,6 +31,7 @@ export async function startServer(settings: Record<string, string> = {}): Promis
       PORT: '0',
       DATA_DIR: dataDir,
       AI_MODEL: 'off',
+      ...Object.fromEntries(SHARED_STORES),
       ...settings,
     },
   });

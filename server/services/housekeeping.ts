@@ -15,9 +15,7 @@ async function dropExpired({ db, now }: Services): Promise<void> {
 /** Takes up what a crash or a fault left of any deletion. */
 export async function finishDeletions(services: Services): Promise<void> {
   const mailing = services.background.run('Confirming', () => sendDueConfirmations(services));
-  await services.cleanUp();
-  await mailing;
-  await services.cleanUp();
+  await Promise.all([services.cleanUp(), mailing]);
 }
 
 /** Drops what has expired or belongs to nobody. Any number of processes may do so at once. */

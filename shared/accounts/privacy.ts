@@ -22,6 +22,6 @@ export const PRIVACY_NOTICE: readonly { title: string; text: string }[] = [
   },
   {
     title: 'Deleting it',
-    text: 'Delete account, in Settings or on the server’s /delete-account page, removes your account, records and photos at once. For 30 days the server keeps only fingerprints of your expired sign-ins, linked to nobody, so that your other devices can be told why they were signed out.',
+    text: 'Delete account, in Settings or on the server’s /delete-account page, removes your account, records and photos at once. Your address goes as soon as we have mailed the confirmation, which we try for up to an hour. For 30 days the server keeps only fingerprints of your expired sign-ins, linked to nobody, so that your other devices can be told why they were signed out.',
   },
 ];

@@ -45,4 +45,5 @@ export async function sendConfirmation(services: Services, id: string): Promise<
 export async function sendDueConfirmations(services: Services): Promise<void> {
   const waiting = await services.db.selectFrom('pending_mails').select('id').execute();
   await Promise.all(waiting.map(({ id }) => sendConfirmation(services, id)));
+  if (waiting.length > 0) await services.cleanUp();
 }
