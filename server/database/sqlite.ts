@@ -73,6 +73,8 @@ export async function openSqlite(file: string): Promise<Database> {
   sqlite.pragma('secure_delete = ON');
   sqlite.pragma('foreign_keys = ON');
   sqlite.pragma('wal_autocheckpoint = 4000');
+  // Otherwise the log stays as large as the largest transaction, such as a migration.
+  sqlite.pragma('journal_size_limit = 67108864');
   reuseStatements(sqlite);
   const dialect = new SqliteDialect({ database: sqlite });
   dialect.createAdapter = () => new AtomicAdapter();
