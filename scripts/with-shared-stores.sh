@@ -2,7 +2,7 @@
 # Runs a command with a throwaway PostgreSQL and S3 store (SeaweedFS) on loopback, which it finds
 # through TEST_DATABASE_URL and TEST_S3_*. It uses Debian's PostgreSQL if that is installed, as it
 # must be for root. What is missing, micromamba installs once, outside the checkout. Usage:
-#   scripts/with-shared-stores.sh npm run bench -- server
+#   TEST_FSYNC=on scripts/with-shared-stores.sh npm run bench -- server
 set -euo pipefail
 
 from_conda_forge() {
