@@ -32,6 +32,8 @@ export function Tabs(): ReactElement {
         headerShown: false,
         tabBarInactiveTintColor: palette.muted,
         tabBarLabelPosition: 'below-icon',
+        // Five labels fill a narrow phone, and larger ones would be cut short.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: { fontSize: 11, lineHeight: 14 },
         tabBarStyle: { height: 56 + bottom },
       }}

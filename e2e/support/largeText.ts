@@ -1,10 +1,11 @@
 /**
  * Enlarges the text alone, as a phone's setting does, and returns a function that undoes it. Icons
- * keep their size, and titles stop at the app's limit for them.
+ * and tab labels keep their size, and titles stop at the app's limit for them.
  */
 export async function enlargeText(page, scale) {
   const originals = await page.evaluateHandle((scale) => {
     const texts = [...document.querySelectorAll('[dir="auto"], input, textarea')]
+      .filter((element) => !element.closest('[role="tablist"]'))
       .map((element) => ({ element, computed: getComputedStyle(element) }))
       .filter(({ computed }) => !computed.fontFamily.includes('feather'))
       .map(({ element, computed }) => ({

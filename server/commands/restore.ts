@@ -73,7 +73,7 @@ async function makeFitToServe(services: Services, deletions: Deletion[]): Promis
   // one of those positions again. Nobody has pushed a record for every millisecond since 1970.
   await services.db
     .updateTable('users')
-    .set({ cursor: sql`cursor + ${services.now()}` })
+    .set({ cursor: sql`cursor + ${services.now()}`, rewound_at: services.now() })
     .execute();
   const accounts = await repeatDeletions(services, deletions);
   console.log(

@@ -89,6 +89,7 @@ async function addLimitsAndMail(db: Db): Promise<void> {
     db.updateTable('users').set({
       record_bytes: sql`(select coalesce(sum(bytes + 200), 0) from records where user_id = users.id)`,
     }),
+    db.schema.alterTable('users').addColumn('rewound_at', 'bigint'),
     db.schema.alterTable('photos').addColumn('bytes', 'integer'),
     db.schema.alterTable('tokens').addColumn('expires_at', 'bigint', zero),
     // When a token was last used is not known, so each starts its year now.

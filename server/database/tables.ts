@@ -12,6 +12,8 @@ export interface Tables {
     cursor: number;
     /** What the records count for against the user's limit. */
     record_bytes: number;
+    /** When the database was last restored from a backup. */
+    rewound_at: number | null;
   };
   sign_in_codes: {
     address_hash: string;

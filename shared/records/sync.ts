@@ -29,6 +29,8 @@ export interface PullReply {
   more: boolean;
   /** How many records follow this page. */
   remaining: number;
+  /** When the server was last restored from a backup, and so may have lost what it had been sent. */
+  rewoundAt?: number;
 }
 
 const envelope = z.object({

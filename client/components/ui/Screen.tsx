@@ -49,11 +49,15 @@ export function Screen(props: ScreenProps): ReactElement {
   return (
     <View style={[styles.screen, { paddingTop }]}>
       {(title ?? hasButton) && (
-        <View style={[styles.header, hasButton && styles.headerWithButton]}>
+        <View style={[styles.header, hasButton ? styles.headerWithButton : styles.tabHeader]}>
           {onBack && <IconButton icon="chevron-left" label={t('common.back')} onPress={onBack} />}
           {onClose && <IconButton icon="x" label={t('common.close')} onPress={onClose} />}
           {title && (
-            <Text variant={hasButton ? 'heading' : 'title'} level={1} style={styles.title}>
+            <Text
+              variant={hasButton ? 'heading' : 'title'}
+              level={1}
+              style={hasButton && styles.title}
+            >
               {title}
             </Text>
           )}
@@ -103,6 +107,8 @@ const useStyles = paletteStyles((palette) => ({
   },
   headerWithButton: { paddingLeft: space.xs },
   title: { flex: 1 },
+  // In large text, a tab's action moves under its title.
+  tabHeader: { flexWrap: 'wrap', justifyContent: 'space-between' },
   footer: { backgroundColor: palette.canvas },
   footerContent: {
     ...column,

@@ -34,6 +34,6 @@ export const Text = memo(function Text({
 
 const styles = StyleSheet.create({
   ...typeScale,
-  base: { fontVariant: ['tabular-nums'], flexShrink: 1 },
+  base: { fontVariant: ['tabular-nums'], flexShrink: 1, minWidth: 0 },
   centered: { textAlign: 'center' },
 });

@@ -12,6 +12,8 @@ export interface Owner {
   /** False until the backup has been downloaded whole for the first time. */
   restored: boolean;
   lastSyncAt: string | null;
+  /** The latest restore of the server that this device has made up for. */
+  rewoundAt?: number;
   /**
    * `asked`: deletion was confirmed here and the user has been told nothing since, so it must go on.
    * `unanswered`: the user was told that it failed, though the server may have carried it out.

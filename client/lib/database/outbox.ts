@@ -90,6 +90,11 @@ export async function markAll(sql: Sql, syncState: 'pending' | 'local'): Promise
   await sql.runAsync('UPDATE records SET syncState = ?, rejection = NULL', [syncState]);
 }
 
+/** For a backup that may have lost what it was sent. */
+export async function requeueSynced(sql: Sql): Promise<void> {
+  await sql.execAsync(`UPDATE records SET syncState = 'pending' WHERE syncState = 'synced'`);
+}
+
 export async function requeue(sql: Sql, which: 'local' | 'rejected'): Promise<void> {
   const chosen = which === 'local' ? `syncState = 'local'` : 'rejection IS NOT NULL';
   await sql.execAsync(

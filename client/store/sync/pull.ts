@@ -1,4 +1,5 @@
 import { dropUnsyncedProfiles, mergeDownloaded } from '@/lib/database/inbox';
+import { requeueSynced } from '@/lib/database/outbox';
 import { checkRecord, type PullReply, type SyncRecord } from '@shared/records/sync';
 import type { RecordType } from '@shared/records/types';
 
@@ -26,11 +27,13 @@ const storePage =
     dispatch(
       whileSignedIn(token, async (sql, owner) => {
         const records = page.records.map(readable);
-        const { cursor, more } = page;
-        const next = { ...owner, cursor, catchingUp: more, restored: owner.restored || !more };
+        const { cursor, more, rewoundAt } = page;
+        const restored = owner.restored || !more;
+        const next = { ...owner, cursor, catchingUp: more, restored, rewoundAt };
         let news: SyncRecord[] = [];
         await dispatch(
           storeOwner(sql, next, async () => {
+            if (rewoundAt !== owner.rewoundAt) await requeueSynced(sql);
             news = await mergeDownloaded(sql, records);
             const hasProfile = news.some(({ type, deleted }) => type === 'profile' && !deleted);
             if (hasProfile && !owner.restored) await dropUnsyncedProfiles(sql);

@@ -30,7 +30,7 @@ async function endOfPage(db: Db, userId: string, start: number): Promise<number>
 async function readPage(db: Db, userId: string, since: number): Promise<PullReply> {
   const user = await db
     .selectFrom('users')
-    .select('cursor')
+    .select(['cursor', 'rewound_at'])
     .where('id', '=', userId)
     .executeTakeFirst();
   if (!user) throw accountDeleted();
@@ -55,7 +55,8 @@ async function readPage(db: Db, userId: string, since: number): Promise<PullRepl
     deleted: json === null,
     data: json === null ? null : JSON.parse(json),
   }));
-  return { records, cursor: String(end), more: remaining > 0, remaining };
+  const rewoundAt = user.rewound_at ?? undefined;
+  return { records, cursor: String(end), more: remaining > 0, remaining, rewoundAt };
 }
 
 /** The next page of records changed after the position `since`, oldest change first. */
