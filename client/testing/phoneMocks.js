@@ -43,3 +43,6 @@ jest.mock('../lib/exercisePictures', () => ({
   clipOf: (animationAsset) => animationAsset,
   thumbnailOf: (exerciseId) => ({ uri: exerciseId }),
 }));
+
+// Hermes lacks it, so on a phone i18next falls back to its own rule of one and other.
+delete Intl.PluralRules;
