@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
+import { config as configureSchemas } from 'zod';
 
 import { App } from './App';
 import { onWakeUp } from './lib/device/wakeUps';
@@ -11,6 +12,9 @@ import { startAutoSync } from './store/sync/autoSync';
 import { syncWanted } from './store/sync/syncSlice';
 
 void preventAutoHideAsync();
+
+// The browser app's security policy forbids the code that zod would otherwise generate.
+configureSchemas({ jitless: true });
 
 // The database opens while the interface is still loading.
 const store = createStore(deviceServices());

@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { pictureBackdrop, radius } from '@/constants/theme';
 import { thumbnailOf } from '@/lib/exercisePictures';
 
-interface Props {
+export interface ExerciseThumbnailProps {
   exerciseId: string;
   size: number;
 }
 
 /** It always stands beside the exercise's name, so a screen reader skips it. */
-export function ExerciseThumbnail({ exerciseId, size }: Props): ReactElement {
+export function ExerciseThumbnail({ exerciseId, size }: ExerciseThumbnailProps): ReactElement {
   return (
     <Image
       source={thumbnailOf(exerciseId)}
