@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { dataSchemas, instant, recordId } from './schemas';
 import type { DataOf, RecordType } from './types';
 
-const RECORD_TYPES = Object.keys(dataSchemas) as [RecordType, ...RecordType[]];
+export const RECORD_TYPES = Object.keys(dataSchemas) as [RecordType, ...RecordType[]];
 export const PUSH_MAX_RECORDS = 1000;
 
 /** A record as it travels. A tombstone has null data. */
