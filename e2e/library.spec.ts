@@ -35,3 +35,22 @@ test('with reduced motion, a clip waits to be played', async ({ app, page }) => 
   await app.tap('Play the animation');
   await expect.poll(() => stateOf(video)).toMatchObject({ paused: false, started: true });
 });
+
+test('a clip can be paused and closed while it is still loading', async ({ app, page }) => {
+  await page.route('**/*.mp4', () => {});
+  const video = await openPushUp(app);
+  await app.tap('Pause the animation');
+  expect(await stateOf(video)).toMatchObject({ paused: true, started: false });
+  await app.tap('Play the animation');
+  await app.tap('Close');
+  await expect(video).toHaveCount(0);
+});
+
+test('a clip that cannot be fetched says so, and can be tried again', async ({ app, page }) => {
+  await page.route('**/*.mp4', (route) => route.abort());
+  const video = await openPushUp(app);
+  await app.sees('The animation could not be loaded', 'Steps');
+  await page.unroute('**/*.mp4');
+  await app.tap('Try again');
+  await expect.poll(() => stateOf(video)).toMatchObject({ paused: false, started: true });
+});

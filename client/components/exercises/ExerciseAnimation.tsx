@@ -1,6 +1,5 @@
-import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect, useState, type ReactElement } from 'react';
-import { AppState, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { pictureBackdrop, radius, space } from '@/constants/theme';
 import { paletteStyles } from '@/hooks/usePalette';
@@ -9,31 +8,26 @@ import { clipOf } from '@/lib/exercisePictures';
 import { t } from '@/lib/i18n';
 import type { Exercise } from '@shared/exercises';
 
+import { Banner } from '../ui/Banner';
 import { IconButton } from '../ui/Button';
+import { Clip } from './Clip';
 
 const WIDEST = 400;
 
 export function ExerciseAnimation({ exercise }: { exercise: Exercise }): ReactElement {
   const styles = useStyles();
   const [playing, setPlaying] = useState(!useReducedMotion());
-  const player = useVideoPlayer(clipOf(exercise.animationAsset), (created) => {
-    created.loop = true;
-    created.muted = true;
-    created.audioMixingMode = 'mixWithOthers';
-    created.keepScreenOnWhilePlaying = false;
-    created.allowsExternalPlayback = false;
-  });
+  const [unavailable, setUnavailable] = useState(false);
 
-  useEffect(() => {
-    if (!playing) return player.pause();
-    player.play();
-    // A phone pauses the clip in the background, and does not start it again.
-    const returning = AppState.addEventListener('change', (state) => {
-      if (state === 'active') player.play();
-    });
-    return () => returning.remove();
-  }, [player, playing]);
-
+  if (unavailable) {
+    return (
+      <Banner
+        icon="wifi-off"
+        text={t('exercise.unavailable')}
+        action={{ label: t('common.tryAgain'), onPress: () => setUnavailable(false) }}
+      />
+    );
+  }
   return (
     <View style={styles.stage}>
       <View
@@ -42,14 +36,10 @@ export function ExerciseAnimation({ exercise }: { exercise: Exercise }): ReactEl
         aria-label={t('exercise.animation', { name: exercise.name })}
         style={styles.square}
       >
-        <VideoView
-          player={player}
-          nativeControls={false}
-          playsInline
-          allowsVideoFrameAnalysis={false}
-          // Android's default surface would stay put while the screen slides away.
-          surfaceType="textureView"
-          style={styles.video}
+        <Clip
+          source={clipOf(exercise.animationAsset)}
+          playing={playing}
+          onUnavailable={() => setUnavailable(true)}
         />
       </View>
       <View style={styles.control}>
@@ -73,7 +63,6 @@ const useStyles = paletteStyles((palette) => ({
     backgroundColor: pictureBackdrop,
   },
   square: { aspectRatio: 1 },
-  video: { position: 'absolute', width: '100%', height: '100%' },
   control: {
     position: 'absolute',
     top: space.sm,
