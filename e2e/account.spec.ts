@@ -3,9 +3,10 @@ import { readFileSync } from 'node:fs';
 import { unzipSync } from 'fflate';
 
 import { enterCode, newEmail, secondPhone, signInAtOnboarding, signUp } from './support/accounts';
-import { expect, test } from './support/app';
+import { drive, expect, test } from './support/app';
 import { inEveryLook } from './support/looks';
 import { sidewaysPhoto, storedPhotos } from './support/photos';
+import { startServer } from './support/server';
 
 async function recordSomething(app) {
   await app.onboard({ 'Height (cm)': '175' });
@@ -121,6 +122,27 @@ test('a deletion whose reply is lost finishes at the next launch', async ({
   await app.sees('did not answer');
   await page.reload();
   await app.sees('have been deleted');
+});
+
+test('a weigh-in whose photo does not fit says what to do, and that works', async ({ page }) => {
+  const server = await startServer({ USER_PHOTOS_MB: '0.001' });
+  const app = drive(page, server.url);
+  try {
+    await recordSomething(app);
+    await app.tab('Settings');
+    await app.tap('Create account');
+    await enterCode(app, server, newEmail(), 'Create account');
+    await app.tap('Upload');
+    await app.sees('Partly backed up', 'To back up this weigh-in, remove its photo');
+    await app.tab('Progress');
+    await app.tap(/A private note/);
+    await app.tap('Remove photo');
+    await app.save();
+    await app.tab('Settings');
+    await app.sees(/^Backed up/);
+  } finally {
+    await server.stop();
+  }
 });
 
 inEveryLook('the account’s screens', async ({ app, server, stop }) => {

@@ -13,8 +13,13 @@ export function storageLimit(settings: Settings, kind: Stored): number {
   return megabytesFor(settings, kind) * 1_000_000;
 }
 
+const WAY_OUT: Record<Stored, string> = {
+  records: 'Delete some',
+  photos: 'To back up this weigh-in, remove its photo or some older ones in Progress',
+};
+
 /** The app shows this to the user as it is. */
 export function storageFull(settings: Settings, kind: Stored): string {
   const limit = megabytesFor(settings, kind).toLocaleString('en');
-  return `Your backup is full: it holds ${limit} MB of ${kind}. Delete some, then try again.`;
+  return `Your backup is full: it holds ${limit} MB of ${kind}. ${WAY_OUT[kind]}, then try again.`;
 }

@@ -52,9 +52,9 @@ export function BackupCard(): ReactElement {
     pending > 0 && t('backup.pending', { count: pending }),
     owner?.lastSyncAt && lastSyncText(owner.lastSyncAt, today),
   ];
-  const reasons = rejected
-    .slice(0, REJECTIONS_LISTED)
-    .map(({ type, rejection }) => `${t(`recordType.${type}`)}: ${rejection}`);
+  const reasons = [
+    ...new Set(rejected.map(({ type, rejection }) => `${t(`recordType.${type}`)}: ${rejection}`)),
+  ].slice(0, REJECTIONS_LISTED);
 
   return (
     <Card>
@@ -73,7 +73,7 @@ export function BackupCard(): ReactElement {
       {rejected.length > 0 && (
         <Banner
           tone="error"
-          text={[t('backup.rejected', { count: rejected.length }), ...reasons].join('\n')}
+          text={[t('backup.rejected', { count: rejected.length }), ...reasons].join('\n\n')}
           action={{ label: t('common.tryAgain'), onPress: () => act(sendAgain('rejected')) }}
         />
       )}
