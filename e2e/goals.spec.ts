@@ -7,7 +7,7 @@ test('the editor answers as you type, and Home follows each weigh-in', async ({ 
   await app.fill({ "Today's weight": '80', 'Target weight': '76', 'Target date': '2026-06-15' });
   await app.sees('4.0 kg to lose', 'must be after today', '56.7–76.2 kg', '24.8');
   await app.fill({ 'Target date': '2026-06-29' });
-  await app.sees('2.0 kg a week needed', 'faster than');
+  await app.sees('By 29 Jun', '14 days left', '2.0 kg a week needed', 'faster than');
   await app.tap(/Use a safer date/);
   await expect(app.text('faster than')).toHaveCount(0);
   await app.choose(/Steady/);

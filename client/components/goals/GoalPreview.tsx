@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { formatAmount, formatWeight } from '@/lib/format';
-import { durationText, neededRateText } from '@/lib/goalText';
+import { formatAmount, formatDay, formatWeight } from '@/lib/format';
+import { neededRateText } from '@/lib/goalText';
 import { t } from '@/lib/i18n';
 import type { Day } from '@shared/days';
 import type { GoalQuestion } from '@shared/goals/advice';
@@ -37,7 +37,9 @@ export function GoalPreview({ question, kind, targetDay }: Props): ReactElement 
         <StatGrid>
           {days > 0 && (
             <Stat
-              label={t('editor.over', { time: durationText(days) })}
+              label={t(kind === 'hold' ? 'goal.until' : 'goal.by', {
+                day: formatDay(today + days),
+              })}
               value={t('goal.daysLeft', { count: days })}
               detail={rate === null ? undefined : neededRateText(rate, unit)}
             />
