@@ -159,6 +159,10 @@ inEveryLook('the meal plan’s screens', async ({ app, page, stop }) => {
   await app.tap('Cancel');
   await generate(app, { [FREE_TEXT]: 'No nuts. No zorblax' });
   await stop('meal-plan');
+  const rows = await page
+    .getByRole('radio', { name: /^Day/ })
+    .evaluateAll((days) => days.map((day) => day.offsetTop));
+  expect(rows).toEqual(Array(7).fill(rows[0]));
   await app.button('Method').first().click();
   await app.text('Day 1:').evaluate((element) => element.scrollIntoView());
   await stop('meal-day');

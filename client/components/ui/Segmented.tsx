@@ -8,18 +8,27 @@ import { haptics } from '@/lib/device/haptics';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const LARGEST_JOINED_TEXT = 1.3;
+
 interface Props<Value> {
   label: string;
   options: readonly { value: Value; label: string; hint?: string }[];
   value: Value | null;
   onChange(value: Value): void;
+  /** One unbroken row of equal parts, for more short options than would fit with gaps. */
+  joined?: boolean;
 }
 
 /** One choice out of a few, side by side. */
-export function Segmented<Value>({ label, options, value, onChange }: Props<Value>): ReactElement {
+export function Segmented<Value>(props: Props<Value>): ReactElement {
+  const { label, options, value, onChange, joined } = props;
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={joined ? [styles.strip, { minWidth: options.length * size.touch }] : styles.group}
+    >
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -31,9 +40,14 @@ export function Segmented<Value>({ label, options, value, onChange }: Props<Valu
               haptics.select();
               onChange(option.value);
             }}
-            style={[styles.option, chosen && styles.chosen]}
+            style={[styles.option, joined && styles.part, chosen && styles.chosen]}
           >
-            <Text variant="label" color={chosen ? 'accentText' : 'text'} centered>
+            <Text
+              variant="label"
+              color={chosen ? 'accentText' : 'text'}
+              centered
+              maxFontSizeMultiplier={joined ? LARGEST_JOINED_TEXT : undefined}
+            >
               {option.label}
             </Text>
             {option.hint && (
@@ -50,6 +64,14 @@ export function Segmented<Value>({ label, options, value, onChange }: Props<Valu
 
 const useStyles = paletteStyles((palette) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  // On the narrowest phones it reaches into the margins, so that each part still fits a thumb.
+  strip: {
+    width: '100%',
+    alignSelf: 'center',
+    flexDirection: 'row',
+    borderRadius: radius.control,
+    backgroundColor: palette.card,
+  },
   option: {
     flexGrow: 1,
     minWidth: size.touch,
@@ -62,6 +84,7 @@ const useStyles = paletteStyles((palette) => ({
     borderColor: palette.border,
     backgroundColor: palette.card,
   },
+  part: { flexBasis: 0, paddingHorizontal: 0, borderColor: palette.card },
   chosen: {
     borderColor: palette.accent,
     backgroundColor: palette.accentTint,

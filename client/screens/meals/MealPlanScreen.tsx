@@ -98,6 +98,7 @@ export function MealPlanScreen({ route, navigation }: RouteProps<'MealPlan'>): R
         <>
           <PlanNotes notes={plan} />
           <Segmented
+            joined
             label={t('meal.days')}
             options={plan.days.map((_, index) => ({
               value: index + 1,
