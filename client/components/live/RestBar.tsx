@@ -1,7 +1,7 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { radius, space } from '@/constants/theme';
+import { radius, size, space } from '@/constants/theme';
 import { paletteStyles } from '@/hooks/usePalette';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { t } from '@/lib/i18n';
@@ -37,20 +37,23 @@ function Countdown({ startedAt, endsAt }: Rest): ReactElement {
         <Text variant="title" role="timer" accessibilityHint={t('rest.left')} style={styles.time}>
           {`${Math.floor(left / 60)}:${String(left % 60).padStart(2, '0')}`}
         </Text>
-        {[-STEP_SECONDS, STEP_SECONDS].map((seconds) => (
-          <Button
-            key={seconds}
-            kind="plain"
-            compact
-            label={t(seconds < 0 ? 'rest.less' : 'rest.more', { seconds: STEP_SECONDS })}
-            onPress={() => void dispatch(extendRest(seconds))}
+        <Row spread gap="xs" style={styles.buttons}>
+          {[-STEP_SECONDS, STEP_SECONDS].map((seconds) => (
+            <Button
+              key={seconds}
+              kind="plain"
+              compact
+              label={t(seconds < 0 ? 'rest.less' : 'rest.more', { seconds: STEP_SECONDS })}
+              onPress={() => void dispatch(extendRest(seconds))}
+              style={styles.step}
+            />
+          ))}
+          <IconButton
+            icon="skip-forward"
+            label={t('rest.skip')}
+            onPress={() => void dispatch(restFor(0))}
           />
-        ))}
-        <IconButton
-          icon="skip-forward"
-          label={t('rest.skip')}
-          onPress={() => void dispatch(restFor(0))}
-        />
+        </Row>
       </Row>
     </View>
   );
@@ -72,4 +75,6 @@ const useStyles = paletteStyles((palette) => ({
   line: { height: 4, backgroundColor: palette.accent },
   controls: { paddingLeft: space.md, paddingVertical: space.xs },
   time: { flexGrow: 1 },
+  buttons: { flexGrow: 1 },
+  step: { minWidth: size.touch, paddingHorizontal: space.xs },
 }));

@@ -108,7 +108,7 @@ const useStyles = paletteStyles((palette) => ({
   headerWithButton: { paddingLeft: space.xs },
   title: { flex: 1 },
   // In large text, a tab's action moves under its title.
-  tabHeader: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  tabHeader: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'space-between' },
   footer: { backgroundColor: palette.canvas },
   footerContent: {
     ...column,

@@ -61,14 +61,14 @@ export function LogWeightScreen({ route }: RouteProps<'LogWeight'>): ReactElemen
           onChange={setter('date')}
           lastDay={today}
           error={errors.date}
-          style={styles.date}
+          style={styles.moment}
         />
         <DateField
           mode="time"
           label={t('entry.time')}
           value={values.time}
           onChange={setter('time')}
-          style={styles.time}
+          style={styles.moment}
         />
       </Row>
       <TextField
@@ -106,7 +106,5 @@ export function LogWeightScreen({ route }: RouteProps<'LogWeight'>): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({
-  date: { flexGrow: 1, flexBasis: 150 },
-  time: { flexGrow: 1, flexBasis: 130 },
-});
+// Each is as wide as its text, so that large text puts the time under the date.
+const styles = StyleSheet.create({ moment: { flexGrow: 1 } });
