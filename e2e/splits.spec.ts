@@ -105,6 +105,22 @@ test('swap and regenerate change the week, and a second save asks about the firs
   await expect(page.getByRole('alert')).toContainText('doctor');
 });
 
+test('a split is reported without the user’s own words, and stays open', async ({ app, page }) => {
+  await openQuestions(app);
+  await answer(app, 'Gym', 'bad left knee since Lisbon');
+  await app.tap('Generate');
+  const shown = await shownExercises(page);
+  await app.tap('Report this plan');
+  await app.choose('It seems unsafe');
+  const report = page.waitForRequest('**/ai/reports');
+  await app.tap('Send report');
+  await app.sees('Report sent', 'Your weekly split');
+  const sent = (await report).postData();
+  expect(sent).toContain(shown[0].id);
+  expect(sent).not.toContain('Lisbon');
+  expect(await shownExercises(page)).toEqual(shown);
+});
+
 test('a reply is cut down to what is valid, or refused with the answers kept', async ({
   app,
   page,
