@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { t } from '@/lib/i18n';
 import { macrosText, mealFacts, type PlanMeal } from '@/lib/mealText';
@@ -35,10 +35,12 @@ export function MealCard({ meal, swap }: Props): ReactElement {
       <Stack gap="sm">
         {meal.items.map(({ food, portion, kcal }, index) => (
           <Row key={index} top accessible>
-            <Text variant="small" style={styles.food}>
-              {food}
-              <Text variant="small" color="muted">{`  ${portion}`}</Text>
-            </Text>
+            <View style={styles.food}>
+              <Text variant="small">{food}</Text>
+              <Text variant="caption" color="muted">
+                {portion}
+              </Text>
+            </View>
             <Text variant="small" color="muted">
               {t('meal.kcal', { kcal })}
             </Text>
