@@ -215,7 +215,7 @@ inEveryLook('the workout screens', async ({ app, stop }) => {
   await app.tap('Shoulder pain');
   await stop('question-injuries');
   await app.tap('Generate');
-  await app.sees('Your weekly split');
+  await app.sees(/^Your weekly split/);
   await stop('split');
   await app.text('Monday').evaluate((element) => element.scrollIntoView());
   await stop('split-days');
