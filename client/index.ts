@@ -1,7 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
-import { config as configureSchemas } from 'zod';
 
 import { App } from './App';
 import { onWakeUp } from './lib/device/wakeUps';
@@ -13,8 +12,9 @@ import { syncWanted } from './store/sync/syncSlice';
 
 void preventAutoHideAsync();
 
-// The browser app's security policy forbids the code that zod would otherwise generate.
-configureSchemas({ jitless: true });
+// The browser app's security policy forbids the code that zod would otherwise generate. This
+// is zod's way to be configured without being loaded, which the first screen need not wait for.
+Object.assign(globalThis, { __zod_globalConfig: { jitless: true } });
 
 // The database opens while the interface is still loading.
 const store = createStore(deviceServices());

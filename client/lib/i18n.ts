@@ -1,4 +1,3 @@
-import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { shallowEqual } from 'react-redux';
 
@@ -13,9 +12,8 @@ declare module 'i18next' {
 const i18n = createInstance();
 
 void i18n.init({
-  lng: getLocales()[0].languageCode ?? 'en',
-  supportedLngs: ['en'],
-  fallbackLng: 'en',
+  // The only language so far. With a second, ask expo-localization for the user's.
+  lng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,
   // Strings go into native text views, where markup means nothing.

@@ -1,4 +1,5 @@
-import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
+// Metro loads a named import at its first use, but a default import at once.
+import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
 
 import { ApiError } from './apiError';
 
@@ -16,8 +17,8 @@ export function createHttp(baseURL: string | null): Http {
     if (baseURL === null) throw new ApiError(0, 'no_server', 'This build has no server');
     try {
       const headers = token ? { Authorization: `Bearer ${token}` } : {};
-      const options = { baseURL, method, url, headers, timeout: TIMEOUT_MS, ...config };
-      const reply = await axios.request<Reply>(options);
+      const server = create({ baseURL, timeout: TIMEOUT_MS });
+      const reply = await server.request<Reply>({ method, url, headers, ...config });
       // A hotel's sign-in page can answer any call with a 200, which must not pass for success.
       if (String(reply.headers['content-type']).includes('text/html')) {
         throw new ApiError(0, 'unreachable', 'Something else answered for the server');
