@@ -15,7 +15,8 @@ import { TRAINING_GOALS } from '@shared/splits/request';
 import { alternativesFor, swapItem } from '@shared/splits/swap';
 import { validateSplit } from '@shared/splits/validator/validateSplit';
 import { weeklySets } from '@shared/splits/weeklySets';
-import { generateSplit, liftShortlist } from './index';
+import { generateSplit } from './generateSplit';
+import { liftShortlist } from './liftShortlist';
 
 const usual = {
   goal: 'gain_muscle',
