@@ -4,9 +4,8 @@ import { mealPlanSchema } from '@shared/meals/mealPlan';
 import { BUDGETS, PRESET_RESTRICTIONS } from '@shared/meals/request';
 import { generateMealPlan, validateMenu } from '.';
 import { dinnerShortlist } from './dinnerShortlist';
-import { FOOD_TERMS } from './food/foodTerms';
+import { FOOD_TERMS, ALLERGENS } from './food/foodTerms';
 import { DIETS } from './preferences';
-import { ALLERGENS } from './food/foodTerms';
 import { INGREDIENT_BY_NAME } from './food/ingredients';
 import { foodsOf, itemsOf, makePlan, mealsOf } from './testing/plans';
 
