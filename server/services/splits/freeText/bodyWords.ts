@@ -80,7 +80,7 @@ export const AREA_WORDS: Record<string, Subject> = {
     avoided: { joints: ['shoulder', 'elbow', 'wrist'] },
     wished: { focus: ['chest', 'back', 'shoulders'] },
   },
-  'core, abs, ab, abdominal, abdomen, stomach, belly, oblique, six pack': {
+  'core, abs, ab, abdominal, abdomen, stomach, belly, pot belly, oblique, six pack': {
     avoided: { muscles: ['core'] },
     hurt: { joints: ['lower_back'] },
     wished: { focus: ['core'] },
@@ -129,7 +129,7 @@ export const CONDITION_WORDS: Record<string, Effect> = {
     movements: ['floor'],
     healthFlags: ['other condition'],
   },
-  'hernia, diastasis, diastasis recti, prolapse, pelvic floor': {
+  'hernia, diastasis, diastasis recti, prolapse, pelvic floor, stoma, colostomy, ileostomy': {
     joints: ['lower_back'],
     muscles: ['core'],
     healthFlags: ['other condition'],
@@ -141,15 +141,15 @@ export const CONDITION_WORDS: Record<string, Effect> = {
   'thin floor, neighbour, neighbor, quiet, low impact, apartment': { movements: ['jumping'] },
   'low ceiling': { movements: ['overhead', 'jumping'] },
   angina: { healthFlags: ['chest pain'] },
-  'heart, ticker, heartbeat, irregular pulse, heart attack, heart failure, heart disease, heart condition, cardiac, cardiologist, coronary, cardiomyopathy, arrhythmia, afib, atrial fibrillation, tachycardia, palpitation, murmur, pacemaker, stent, bypass, aneurysm':
+  'heart, ticker, heartbeat, irregular pulse, heart attack, heart failure, heart disease, heart condition, cardiac, cardiologist, coronary, cardiomyopathy, arrhythmia, afib, atrial fibrillation, tachycardia, palpitation, murmur, pacemaker, stent, bypass, aneurysm, aorta, aortic, mitral, defibrillator, icd, long qt, brugada, wpw, svt, hcm, chf, bradycardia, marfan':
     { healthFlags: ['heart trouble'] },
-  'faint, fainted, fainting, pass out, passed out, passing out, black out, blacked out, blackout, dizzy, dizziness, lightheaded, light headed, vertigo, room spins, head spins, woozy, keel over, syncope, collapsed, pots syndrome':
+  'faint, fainted, fainting, pass out, passed out, passing out, black out, blacked out, blackout, dizzy, dizziness, lightheaded, light headed, vertigo, room spins, head spins, woozy, keel over, syncope, collapsed, pots, pots syndrome, dysautonomia, vasovagal, narcolepsy':
     { healthFlags: ['fainting'] },
   'pregnant, pregnancy, expecting, weeks along, months along, weeks gone, months gone, baby due, due date, trimester, prenatal, postpartum, postnatal, gave birth, had a baby, embarazada, schwanger':
     { healthFlags: ['pregnancy'] },
-  'stroke, seizure, epilepsy, epileptic, concussion, blood clot, dvt, embolism, short of breath, shortness of breath, breathless, out of breath, cant breathe, copd, chemo, chemotherapy, cancer, dialysis, retina, blood thinner, warfarin':
+  'stroke, seizure, epilepsy, epileptic, concussion, blood clot, dvt, embolism, short of breath, shortness of breath, breathless, out of breath, cant breathe, copd, chemo, chemotherapy, cancer, dialysis, retina, blood thinner, warfarin, anticoagulant, haemophilia, hemophilia, sickle cell, tia, emphysema, pneumonia, pneumothorax, cystic fibrosis, leukaemia, leukemia, lymphoma, myeloma, tumour, radiotherapy, sepsis, mono, glandular fever, rhabdo, als, motor neurone, motor neuron, muscular dystrophy, myasthenia, myasthenia gravis, anorexia, bulimia':
     { healthFlags: ['serious condition'] },
-  'asthma, asthmatic, diabetes, diabetic, blood pressure, hypertension, high bp, kidney disease, fibromyalgia, chronic fatigue, long covid, multiple sclerosis, parkinson, glaucoma, anaemia, anemia, migraine, eating disorder, medication, beta blocker, ehlers danlos, hypermobility, hypermobile':
+  'asthma, asthmatic, diabetes, diabetic, blood pressure, hypertension, high bp, kidney disease, fibromyalgia, chronic fatigue, long covid, multiple sclerosis, parkinson, glaucoma, anaemia, anemia, migraine, eating disorder, medication, beta blocker, ehlers danlos, hypermobility, hypermobile, eds, ms, cfs, lupus, crohn, gout, cerebral palsy, apnoea, apnea':
     { healthFlags: ['other condition'] },
 };
 

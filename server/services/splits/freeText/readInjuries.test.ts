@@ -49,7 +49,7 @@ describe('readInjuries', () => {
     ['diagnosed with myocarditis', true],
     ['my spleen is swollen', true],
     ['I take tablets for my thyroid', true],
-    ['bad knee. Also Marfan syndrome', true],
+    ['bad knee. Also Alport syndrome', true],
     ['bad knee, hurts in winter', false],
     ['no medical conditions', false],
     ['I work night shifts', false],
@@ -57,6 +57,17 @@ describe('readInjuries', () => {
   ])('takes “%s” for a complaint that it cannot name: %s', (text, isComplaint) => {
     const { healthFlags } = readInjuries(text).preferences;
     expect(healthFlags.includes('unknown complaint')).toBe(isComplaint);
+  });
+
+  it.each([
+    ['long QT', ['heart trouble']],
+    ['POTS', ['fainting']],
+    ['sickle cell', ['serious condition']],
+    ['I have MS', ['other condition']],
+    ['I am 1.80 m tall', []],
+    ['want to lose my pot belly', []],
+  ])('knows an illness by its bare name, and no more: “%s”', (text, healthFlags) => {
+    expect(readInjuries(text).preferences.healthFlags).toEqual(healthFlags);
   });
 
   it('says when it guessed a spelling', () => {
