@@ -134,15 +134,37 @@ test('a weigh-in whose photo does not fit says what to do, and that works', asyn
     await enterCode(app, server, newEmail(), 'Create account');
     await app.tap('Upload');
     await app.sees('Partly backed up', 'To back up this weigh-in, remove its photo');
+    await app.tab('Home');
+    await app.sees('Some of your data is not backed up');
+    await app.tap('See why');
+    await app.sees('Partly backed up');
     await app.tab('Progress');
     await app.tap(/A private note/);
     await app.tap('Remove photo');
     await app.save();
     await app.tab('Settings');
     await app.sees(/^Backed up/);
+    await app.tab('Home');
+    await expect(page.getByText('Some of your data is not backed up')).toHaveCount(0);
   } finally {
     await server.stop();
   }
+});
+
+test('a phone that lost its token signs in again without retyping the address', async ({
+  app,
+  page,
+  server,
+}) => {
+  await app.seed({ entries: [[0, 80]] });
+  const email = await signUp(app, server);
+  await page.evaluate(() => localStorage.removeItem('session-token'));
+  await page.reload();
+  await app.tap('Sign in again');
+  await app.fill({ Code: await server.codeFrom(email, () => app.tap('Send code')) });
+  await app.tap('Sign in');
+  await app.tab('Settings');
+  await app.sees(/^Backed up/);
 });
 
 inEveryLook('the account’s screens', async ({ app, server, stop }) => {

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useSignIn } from '@/hooks/useSignIn';
+import { useAppSelector } from '@/hooks/useStore';
 import { t } from '@/lib/i18n';
 import type { RouteProps } from '@/navigation/routes';
 import { CODE_MINUTES } from '@shared/accounts/signIn';
@@ -15,7 +16,8 @@ export function SignInScreen({ route, navigation }: RouteProps<'SignIn'>): React
   const { intent } = route.params;
   const signIn = useSignIn(() => navigation.isFocused() && navigation.goBack());
   const { step, busy, fieldError, failure } = signIn;
-  const [email, setEmail] = useState('');
+  const owner = useAppSelector((state) => state.account.owner);
+  const [email, setEmail] = useState(owner?.session === 'expired' ? owner.email : '');
   const [code, setCode] = useState('');
   const question = step.name === 'upload' ? step.grant.question : null;
   useAndroidBack(step.name === 'email' ? null : signIn.startOver);

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { BackupTrouble } from '@/components/account/BackupTrouble';
 import { RestoreProgress } from '@/components/account/RestoreProgress';
 import { SignedOutNotice } from '@/components/account/SignedOutNotice';
 import { ActiveGoalCard } from '@/components/goals/ActiveGoalCard';
@@ -49,6 +50,7 @@ function Overview(): ReactElement | null {
 
 export function HomeScreen(): ReactElement {
   const navigation = useNavigation();
+  const signedIn = useAppSelector((state) => state.account.token !== null);
   return (
     <Screen
       kind="tab"
@@ -70,7 +72,7 @@ export function HomeScreen(): ReactElement {
         />
       }
     >
-      <SignedOutNotice />
+      {signedIn ? <BackupTrouble /> : <SignedOutNotice />}
       <RestoreProgress />
       <Overview />
     </Screen>
