@@ -210,3 +210,23 @@ inEveryLook('the account’s screens', async ({ app, server, stop }) => {
   await app.sees('have been deleted');
   await stop('deleted');
 });
+
+inEveryLook('Home’s notices about the backup', async ({ app, server, stop }) => {
+  const { page } = app;
+  await app.seed({ entries: [[0, 80]] });
+  await signUp(app, server);
+  await page.route('**/sync/pull*', async (route) => {
+    const reply = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...reply, records: [{ type: 'fromALaterRelease' }] } });
+  });
+  await page.reload();
+  await app.sees('Some of your data is not backed up');
+  await stop('home-backup-trouble');
+  await app.tap('See why');
+  await app.sees('Update the app to keep syncing');
+  await page.unrouteAll({ behavior: 'wait' });
+  await page.evaluate(() => localStorage.removeItem('session-token'));
+  await page.reload();
+  await app.sees('You have been signed out');
+  await stop('home-signed-out');
+});
