@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { getCalendars } from 'expo-localization';
+import { Platform } from 'react-native';
 
 import { dateOfDay, localDayAt, yearOfDay, type Day } from '@shared/days';
 import type { NumberProblem, NumberRule } from '@shared/typedNumber';
@@ -45,7 +46,8 @@ export function formatNearDay(day: Day, today: Day): string {
   return day === today - 1 ? t('days.yesterday') : formatDay(day);
 }
 
-export const uses24HourClock = getCalendars()[0].uses24hourClock !== false;
+// In a browser the library never knows, and asking would load the time zone data at launch.
+export const uses24HourClock = Platform.OS === 'web' || getCalendars()[0].uses24hourClock !== false;
 
 /** `HH:mm` in the style of the device's clock. */
 export function formatTime(time: string): string {
