@@ -138,16 +138,16 @@ test('a failed save says so and keeps what was typed', async ({ app, page }) => 
   await app.onboard();
   await app.tap('Log weight');
   await app.fill({ Weight: '80', Note: 'Keep me' });
+  const working = await page.evaluateHandle(() => Worker.prototype.postMessage);
   await page.evaluate(() => {
-    const send = Worker.prototype.postMessage;
     Worker.prototype.postMessage = () => {
-      Worker.prototype.postMessage = send;
       throw new Error('disk full');
     };
   });
   await app.tap('Save');
   await app.sees('Could not save');
   await expect(app.field('Note')).toHaveValue('Keep me');
+  await working.evaluate((send) => (Worker.prototype.postMessage = send));
   await app.save();
   await app.sees('80.0 kg');
 });
