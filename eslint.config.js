@@ -40,44 +40,6 @@ const NOT_IN_HERMES = [
   }).flatMap(([object, properties]) => properties.map((property) => ({ object, property }))),
 ].map((feature) => ({ ...feature, message: 'Hermes may not have it.' }));
 
-/** What is known to work without the files in scripts/unused-modules.js. */
-const BUNDLED_EXPORTS = Object.entries({
-  'react-native-chart-kit/v2': ['LineChart'],
-  'react-native-keyboard-controller': [
-    'KeyboardAwareScrollView',
-    'KeyboardProvider',
-    'KeyboardStickyView',
-  ],
-  'react-native-reanimated': [
-    'default',
-    'Easing',
-    'useAnimatedStyle',
-    'useSharedValue',
-    'withTiming',
-  ],
-  'react-native-svg': [
-    'default',
-    'Circle',
-    'ClipPath',
-    'Defs',
-    'Ellipse',
-    'G',
-    'Line',
-    'LinearGradient',
-    'Path',
-    'Polygon',
-    'Polyline',
-    'Rect',
-    'Stop',
-    'Text',
-  ],
-}).map(([name, allowImportNames]) => ({
-  name,
-  allowImportNames,
-  allowTypeImports: true,
-  message: 'Check that scripts/unused-modules.js leaves it in, then allow it in eslint.config.js.',
-}));
-
 /** Each layer may import only from those after it. */
 function oneWay(root, layers) {
   return layers.slice(1).map((layer, index) => ({
@@ -142,10 +104,6 @@ module.exports = defineConfig([
     files: ['{client,shared}/**/*.{ts,tsx}'],
     ignores: ['**/*.web.*', ...TESTS],
     rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
-  },
-  {
-    files: ['client/**/*.{ts,tsx}'],
-    rules: { 'no-restricted-imports': ['error', { paths: BUNDLED_EXPORTS }] },
   },
   { files: ['*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);

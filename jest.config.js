@@ -14,7 +14,6 @@ module.exports = {
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/client/**/*.test.tsx'],
-    resolver: '<rootDir>/client/testing/resolver.js',
     setupFiles: ['<rootDir>/client/testing/phoneMocks.js'],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/client/$1',

@@ -16,8 +16,9 @@ export async function runExpo(args: string[]): Promise<void> {
 
 export const PHONES_FOLDER = 'dist/phones';
 
-export function exportPhones(): Promise<void> {
+export function exportPhones(...options: string[]): Promise<void> {
   // Hermes ships its compiler for x86-64 only on Linux.
   const flags = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
-  return runExpo(['export', '-p', 'ios', '-p', 'android', '--output-dir', PHONES_FOLDER, ...flags]);
+  const platforms = ['-p', 'ios', '-p', 'android'];
+  return runExpo(['export', ...platforms, '--output-dir', PHONES_FOLDER, ...flags, ...options]);
 }

@@ -31,6 +31,7 @@ test.each([
   ['since', 400, 'get', '/sync/pull?since=-1', undefined],
   ['since', 400, 'get', '/sync/pull?since=1&since=2', undefined],
   ['path', 400, 'get', '/photos/%E0/url', undefined],
+  ['path', 400, 'get', '/%E0', undefined],
 ])('a bad %s gets %i from %s %s', async (field, status, method, path, body) => {
   const reply = await user.call(method, path).type('json').send(body).expect(status);
   expect(reply.body.error.message).toMatch(new RegExp(`^${field}: `));
@@ -79,7 +80,7 @@ test('the log is JSON, with the pattern of each route and nothing of the user', 
   const logged = await serverForTest({ settings: { LOG_REQUESTS: 'true' } });
   const ada = await fullAccount(logged, 'ada');
   const download = await ada.photoUrl(ada.attached);
-  await ada.call('get', `/${ada.email}`).expect(404);
+  await ada.call('get', `/anything/${ada.email}`).expect(404);
   vi.spyOn(logged.services.photoStore, 'get').mockRejectedValue(new Error(ada.email));
   await getPhoto(download).expect(500);
   await ada.deleteAccount().expect(204);

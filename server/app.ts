@@ -32,7 +32,7 @@ export function createApp(services: Services): Express {
   app.use('/auth', authRoutes(services));
   app.use('/ai', aiRoutes(services));
   app.use(accountRoutes(services), pageRoutes(services));
-  app.use(webApp(WEB_APP_FOLDER));
+  app.get('/{*file}', webApp(WEB_APP_FOLDER));
   app.use(noSuchRoute, answerError);
   return app;
 }

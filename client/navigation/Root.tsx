@@ -1,6 +1,6 @@
 import montserratSemibold from '@expo-google-fonts/montserrat/600SemiBold/Montserrat_600SemiBold.ttf';
 import montserratBold from '@expo-google-fonts/montserrat/700Bold/Montserrat_700Bold.ttf';
-import feather from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Feather.ttf';
+import feather from '@react-native-vector-icons/feather/fonts/Feather.ttf';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';

@@ -4,7 +4,7 @@ import { log } from '../services/log';
 
 /** The method and the route's pattern. The path itself can hold a key, a signature or anything. */
 export function routeOf({ method, route, originalUrl }: Request): string {
-  if (!route) return `${method} (no route)`;
+  if (!route || String(route.path).includes('*')) return `${method} (no route)`;
   // Express has forgotten the router's base by the time an error is handled.
   const segments = originalUrl.replace(/\/?(\?.*)?$/, '').split('/');
   const base = segments.slice(0, 1 - String(route.path).split('/').length).join('/');

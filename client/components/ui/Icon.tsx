@@ -1,4 +1,4 @@
-import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Feather.json';
+import glyphs from '@react-native-vector-icons/feather/glyphmaps/Feather.json';
 import { memo, type ReactElement } from 'react';
 import { Text, View } from 'react-native';
 

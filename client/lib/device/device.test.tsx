@@ -3,8 +3,8 @@ import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-pic
 import {
   getPermissionsAsync,
   requestPermissionsAsync,
-} from 'expo-notifications/build/NotificationPermissions';
-import { scheduleNotificationAsync } from 'expo-notifications/build/scheduleNotificationAsync';
+  scheduleNotificationAsync,
+} from 'expo-notifications';
 
 import { apiAddress } from '../api/address';
 import { createHttp } from '../api/http';
@@ -12,14 +12,6 @@ import { failureText } from '../failureText';
 import { alerts } from './alerts';
 import { pickPhoto } from './pickPhoto';
 import { readText } from './workingFile';
-
-jest.mock('expo-notifications/build/NotificationPermissions');
-jest.mock('expo-notifications/build/scheduleNotificationAsync');
-jest.mock('expo-notifications/build/cancelAllScheduledNotificationsAsync');
-jest.mock('expo-notifications/build/dismissAllNotificationsAsync');
-jest.mock('expo-notifications/build/setNotificationChannelAsync', () => ({
-  setNotificationChannelAsync: jest.fn(),
-}));
 
 beforeEach(() => jest.clearAllMocks());
 
