@@ -1,4 +1,4 @@
-import { dateOfDay, dayOfDate, localOffsetAt, MS_PER_MINUTE } from '../days';
+import { dayOfDate, localOffsetAt, MS_PER_DAY, MS_PER_MINUTE } from '../days';
 import type { Moment } from '../weight/takenAt';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
@@ -21,6 +21,7 @@ const MONTHS = [
 const CLOCK =
   /(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,]\d+)?)?\s*(?:([ap])\.?m\.?)?\s*(z|utc|[+-]\d\d(?::?\d\d)?)?$/i;
 const NUMERIC = /^(\d{1,2})[-/. ]+(\d{1,2})[-/. ]+(\d{4}|\d\d)(?!\d)/;
+const DATE_NUMBER = /^\d{5}([.,]\d+)?(?!\S)/;
 /** Day 0 of a spreadsheet's date numbers. */
 const SPREADSHEET_EPOCH = dayOfDate('1899-12-30');
 
@@ -39,14 +40,17 @@ function partsOf(text: string, order: DateOrder): (number | undefined)[] {
     return first > 31 ? [first, named, second] : [second, named, first];
   if (/^\d{8}$/.test(text))
     return [Math.floor(first / 1e4), Math.floor(first / 100) % 100, first % 100];
-  if (/^\d{5}$/.test(text))
-    return dateOfDay(SPREADSHEET_EPOCH + first)
-      .split('-')
-      .map(Number);
   if (numbers.length !== 3) return [];
   if (first > 31) return numbers;
   if (!NUMERIC.test(text)) return [];
   return order === 'dayFirst' ? [third, second, first] : [third, first, second];
+}
+
+/** A spreadsheet's date number in ISO form. Any fraction is the time of day. */
+function spelledOut(dateNumber: string): string {
+  const days = SPREADSHEET_EPOCH + Number(dateNumber.replace(',', '.'));
+  const iso = new Date(Math.round((days * MS_PER_DAY) / 1000) * 1000).toISOString();
+  return iso.slice(0, Number.isInteger(days) ? 10 : 19);
 }
 
 function offsetOf(zone: string): number {
@@ -59,13 +63,14 @@ function offsetOf(zone: string): number {
  * zone it is in `knownOffset` or else this device's. Null if it is no date.
  */
 export function readMoment(
-  text: string,
+  written: string,
   order: DateOrder,
   knownOffset: number | null,
 ): Moment | null {
   const here = (time: number): Moment => ({ time, utcOffsetMin: Math.round(localOffsetAt(time)) });
-  if (/^\d{10}(\d{3})?$/.test(text)) return here(Number(text.padEnd(13, '0')));
+  if (/^\d{10}(\d{3})?$/.test(written)) return here(Number(written.padEnd(13, '0')));
 
+  const text = written.replace(DATE_NUMBER, spelledOut);
   const clock = CLOCK.exec(text);
   const [, hourText = '0', minutes = '0', seconds = '0', half, zone] = clock ?? [];
   const hours = half ? (Number(hourText) % 12) + (/p/i.test(half) ? 12 : 0) : Number(hourText);

@@ -31,6 +31,19 @@ it.each([
   }
 });
 
+it.each([
+  'Date;kg\n45984.3125;70.9',
+  'Datum;kg\n45984,312499999;70,9',
+  'Date;Time;kg\n45984;07:30;70.9',
+])('keeps the time of day of a spreadsheet’s date number in %j', (text) => {
+  vi.stubEnv('TZ', 'America/Los_Angeles');
+  const [{ taken }] = preview(text).entries;
+  expect(wallClockAt(taken.time, taken.utcOffsetMin)).toEqual({
+    date: '2025-11-23',
+    time: '07:30',
+  });
+});
+
 it('asks for the unit and the order of the date, and follows the answers', () => {
   const text = 'Body\nDate,Weight\n03/04/2025,165.0';
   expect(openQuestions(readTable(text))).toEqual({ unit: '165.0', order: '03/04/2025' });

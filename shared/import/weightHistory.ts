@@ -20,7 +20,9 @@ export type SkipReason =
   'noWeight' | 'badWeight' | 'outOfRange' | 'badDate' | 'future' | 'longNote' | 'extraCells';
 
 export interface ImportPreview {
-  /** Oldest first. */
+  /** Each weigh-in of the file, once. */
+  inFile: ImportedEntry[];
+  /** Those of them that are new, oldest first. */
   entries: ImportedEntry[];
   alreadyHere: number;
   skipped: { row: number; reason: SkipReason; value: string }[];
@@ -76,6 +78,24 @@ function readRow(
     : { weightKg, taken, note: note || null };
 }
 
+/** The entries that the history lacks, oldest first. */
+export function missingFrom(history: History, entries: readonly ImportedEntry[]): ImportedEntry[] {
+  // A weigh-in is known by its day and weight: apps differ on its time, and travel shifts it.
+  const keyOf = (day: number, kg: number): string => `${day} ${roundToTenth(kg)}`;
+  const unmatched = new Map<string, number>();
+  for (const { day, kg } of history) {
+    const key = keyOf(day, kg);
+    unmatched.set(key, (unmatched.get(key) ?? 0) + 1);
+  }
+  const missing = entries.filter(({ taken, weightKg }) => {
+    const key = keyOf(dayAt(taken.time, taken.utcOffsetMin), weightKg);
+    const known = unmatched.get(key) ?? 0;
+    if (known > 0) unmatched.set(key, known - 1);
+    return known === 0;
+  });
+  return missing.sort((a, b) => a.taken.time - b.taken.time);
+}
+
 /** Sorts the rows into new, known and unusable. `answers` must settle the `openQuestions`. */
 export function previewImport(
   table: Table,
@@ -85,29 +105,19 @@ export function previewImport(
 ): ImportPreview {
   const proven = provenOrder(table);
   const order = proven === 'either' ? (answers.order ?? 'dayFirst') : proven;
-  // A weigh-in is known by its day and weight: apps differ on its time, and travel shifts it.
-  const keyOf = (day: number, kg: number): string => `${day} ${roundToTenth(kg)}`;
-  const unmatched = new Map<string, number>();
-  for (const { day, kg } of history)
-    unmatched.set(keyOf(day, kg), (unmatched.get(keyOf(day, kg)) ?? 0) + 1);
-
-  const preview: ImportPreview = { entries: [], alreadyHere: 0, skipped: [] };
-  const seen = new Set<string>();
+  const skipped: ImportPreview['skipped'] = [];
+  const distinct = new Map<string, ImportedEntry>();
   for (const row of table.rows) {
     const entry = readRow(row, unitOfRow(row, table) ?? answers.unit ?? 'kg', order, now);
     if (Array.isArray(entry)) {
-      preview.skipped.push({ row: row.number, reason: entry[0], value: entry[1] });
+      skipped.push({ row: row.number, reason: entry[0], value: entry[1] });
       continue;
     }
-    const { time, utcOffsetMin } = entry.taken;
-    const isRepeat = seen.has(`${time} ${entry.weightKg}`);
-    seen.add(`${time} ${entry.weightKg}`);
-    const key = keyOf(dayAt(time, utcOffsetMin), entry.weightKg);
-    const known = unmatched.get(key) ?? 0;
-    if (!isRepeat && known > 0) unmatched.set(key, known - 1);
-    if (isRepeat || known > 0) preview.alreadyHere += 1;
-    else preview.entries.push(entry);
+    const key = `${entry.taken.time} ${entry.weightKg}`;
+    if (!distinct.has(key)) distinct.set(key, entry);
   }
-  preview.entries.sort((a, b) => a.taken.time - b.taken.time);
-  return preview;
+  const inFile = [...distinct.values()];
+  const entries = missingFrom(history, inFile);
+  const alreadyHere = table.rows.length - skipped.length - entries.length;
+  return { inFile, entries, alreadyHere, skipped };
 }

@@ -104,7 +104,9 @@ export function ImportPreviewScreen({
             label={t('import.confirm')}
             disabled={count === 0}
             busy={form.busy}
-            onPress={() => form.finish(importEntries(table, answers), t('import.done', { count }))}
+            onPress={() =>
+              form.finish(importEntries(preview?.inFile ?? []), t('import.done', { count }))
+            }
           />
         </>
       }
