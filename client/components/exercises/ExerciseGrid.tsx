@@ -1,6 +1,5 @@
 import { useDeferredValue, type ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { size, space } from '@/constants/theme';
 import type { Exercise } from '@shared/exercises';
@@ -25,7 +24,6 @@ interface Props extends Pick<ExerciseCardProps, 'onOpen' | 'onPick'> {
 /** Cards in two columns, or in one with large text. */
 export function ExerciseGrid({ exercises, header, onOpen, onPick }: Props): ReactElement {
   const window = useWindowDimensions();
-  const { bottom } = useSafeAreaInsets();
   const columns = window.fontScale > 1.3 ? 1 : 2;
   const row = Math.min(window.width, size.column) - 2 * space.lg;
   const width = (row - (columns - 1) * space.md) / columns;
@@ -42,7 +40,7 @@ export function ExerciseGrid({ exercises, header, onOpen, onPick }: Props): Reac
       windowSize={3}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={[screenStyles.content, { paddingBottom: bottom + space.lg }]}
+      contentContainerStyle={screenStyles.content}
       ListHeaderComponent={header}
       renderItem={({ item, index }) => {
         const Card = index < FIRST_ROWS * columns ? ExerciseCard : LaterCard;

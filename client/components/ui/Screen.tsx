@@ -47,7 +47,9 @@ export function Screen(props: ScreenProps): ReactElement {
   );
 
   return (
-    <View style={[styles.screen, { paddingTop }]}>
+    <View
+      style={[styles.screen, { paddingTop }, isList && !footer && { paddingBottom: bottomInset }]}
+    >
       {(title ?? hasButton) && (
         <View style={[styles.header, hasButton ? styles.headerWithButton : styles.tabHeader]}>
           {onBack && <IconButton icon="chevron-left" label={t('common.back')} onPress={onBack} />}

@@ -1,9 +1,9 @@
 import { useMemo, type ReactElement } from 'react';
-import { SectionList } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { DisclaimerBanner } from '@/components/plans/DisclaimerBanner';
+import { Card } from '@/components/ui/Card';
 import { CheckRow } from '@/components/ui/CheckRow';
-import { SectionLabel } from '@/components/ui/layout';
 import { ReadFailure } from '@/components/ui/ReadFailure';
 import { Screen, screenStyles } from '@/components/ui/Screen';
 import { useMealPlan } from '@/hooks/useMealPlan';
@@ -22,14 +22,7 @@ export function ShoppingListScreen({
   const read = useMealPlan(planId);
   const basket = useAppSelector((state) => state.preferences.basket);
   const ticked = basket.planId === planId ? basket.foods : [];
-  const sections = useMemo(
-    () =>
-      (read.data ? aislesOf(read.data.data) : []).map(({ aisle, items }) => ({
-        key: aisle,
-        data: items,
-      })),
-    [read.data],
-  );
+  const aisles = useMemo(() => (read.data ? aislesOf(read.data.data) : []), [read.data]);
 
   function tick(food: string, checked: boolean): void {
     const foods = checked ? [...ticked, food] : ticked.filter((other) => other !== food);
@@ -38,21 +31,25 @@ export function ShoppingListScreen({
 
   return (
     <Screen kind="page" isList title={t('shopping.title')} onBack={navigation.goBack}>
-      <SectionList
-        sections={sections}
-        extraData={basket}
-        keyExtractor={({ food }) => food}
-        initialNumToRender={20}
-        stickySectionHeadersEnabled={false}
-        contentContainerStyle={[screenStyles.content, { gap: 0 }]}
+      <FlatList
+        data={aisles}
+        keyExtractor={({ aisle }) => aisle}
+        initialNumToRender={1}
+        contentContainerStyle={screenStyles.content}
         ListHeaderComponent={read.isError ? <ReadFailure of={read} /> : <DisclaimerBanner />}
-        renderSectionHeader={({ section }) => <SectionLabel>{section.key}</SectionLabel>}
-        renderItem={({ item: { food, amount } }) => (
-          <CheckRow
-            label={`${food}: ${amount}`}
-            checked={ticked.includes(food)}
-            onChange={(checked) => tick(food, checked)}
-          />
+        renderItem={({ item: { aisle, items } }) => (
+          <Card title={aisle}>
+            <View>
+              {items.map(({ food, amount }) => (
+                <CheckRow
+                  key={food}
+                  label={`${food}: ${amount}`}
+                  checked={ticked.includes(food)}
+                  onChange={(checked) => tick(food, checked)}
+                />
+              ))}
+            </View>
+          </Card>
         )}
       />
     </Screen>
