@@ -70,7 +70,7 @@ export const OUTER_HIPS: Movements = {
   'hip-abduction-machine': {
     poses: [kneesApart(3), { ...kneesApart(46), hold: 0.2 }],
     props: [thighMachine('outside')],
-    view: [70, 32],
+    view: [22, 36],
   },
   'cable-hip-abduction': {
     poses: [0, 36].map((out) => ({ ...BESIDE_STACK, rightLeg: aim([9, out]) })),

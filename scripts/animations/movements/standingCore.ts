@@ -81,7 +81,7 @@ export const STANDING_CORE: Movements = {
   'dumbbell-side-bend': {
     poses: [SIDE_BEND, { ...SIDE_BEND, sideBend: 36, rightArm: aim([0, -1]) }],
     props: [dumbbells('hammer', ['right'])],
-    view: [82, 8],
+    view: [112, 8],
     working: ['obliques'],
     side: 'left',
   },

@@ -21,7 +21,7 @@ import { UPPER_BODY } from '../kit/views';
 import type { Movements } from '../movement';
 import type { Vector } from '../vector';
 
-const TRICEPS_VIEW = [-12, 8] as const;
+const TRICEPS_VIEW = [-32, 8] as const;
 const ELBOWS_BACK: Vector = [-1, 0, 0.15];
 
 const OVER_THE_HANDLE: Pose = { at: [-6, 91.5], lean: 12, legs: planted(0, 13) };
@@ -127,7 +127,7 @@ export const TRICEPS: Movements = {
   'suspension-triceps-extension': {
     poses: [plank(28, swing(113, 116)), plank(45, swing([120, 2], [238, -2]))],
     props: [straps([20, 228, 0])],
-    view: [18, 8],
+    view: [48, 4],
   },
   'chair-dip': {
     poses: [OFF_THE_SEAT, { ...OFF_THE_SEAT, at: [15, 38], lean: -2 }],
@@ -137,7 +137,8 @@ export const TRICEPS: Movements = {
   'wall-triceps-extension': {
     poses: [9.5, 22.7].map((lean) => leaning(lean, palmOnWall(85, 156, 17, [0.3, -1, 0]))),
     props: [wall(85)],
-    view: [-16, 6],
+    view: [-16, 0],
+    closeUp: UPPER_BODY,
   },
   'sphinx-push-up': {
     poses: [83.7, 77.5].map((lean) => plank(lean, palm(175, 18, 0, [-0.6, -1, 0]))),
