@@ -1,3 +1,4 @@
+import { expect } from './support/app';
 import { inEveryLook } from './support/looks';
 import { drifting } from './support/seed';
 
@@ -44,6 +45,7 @@ inEveryLook('a regular’s screens', async ({ app, page, stop }) => {
   await app.sees('4.0 kg to lose');
   await stop('home');
   await app.tap(/to lose/);
+  await expect(page.getByRole('img', { name: /^Chart/ })).toContainText('20 Apr');
   await stop('goal');
   await app.text('Target date').evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await page.mouse.wheel(0, 200);
@@ -76,4 +78,40 @@ inEveryLook('a regular’s screens', async ({ app, page, stop }) => {
   await app.tap('Hold this weight');
   await app.save();
   await stop('home-hold');
+});
+
+inEveryLook('a day in pounds, offline', async ({ app, page, stop }) => {
+  await app.onboard({ 'Height (cm)': '183' }, 'lb');
+  await page.context().setOffline(true);
+  await app.log('233,7');
+  await app.setGoal('199.5', '2027-02-01');
+  await app.sees('34.2 lb to lose');
+  await stop('pounds-home');
+  await app.tab('Progress');
+  await app.tap('Compare photos');
+  await stop('compare-empty');
+  await app.tap('Back');
+  await app.tab('Meals');
+  await stop('meals-empty');
+  await app.tab('Workouts');
+  await app.sees('No workout sheets yet');
+  await stop('workouts-empty');
+  await app.tap('New sheet');
+  await app.fill({ Name: 'Heavy pulls before work on a Monday morning' });
+  await app.tap('Add exercise');
+  await app.fill({ Search: 'deadlift barbell' });
+  await stop('library-offline');
+  await app.tap(/^Barbell Deadlift/);
+  await app.fill({ 'Load (lb)': '317.5' });
+  await app.save();
+  await app.tap(/Heavy pulls.*exercise/);
+  await app.tap('Start');
+  await page.getByRole('checkbox', { name: 'Set 1 done' }).click();
+  await expect(page.getByRole('checkbox', { checked: true })).toBeVisible();
+  await app.tap('Finish');
+  await app.tap('Finish and save');
+  await app.tap(/Heavy pulls.*exercise/);
+  await app.tap('Start');
+  await app.sees('10 × 317.5');
+  await stop('pounds-live');
 });
